@@ -1,0 +1,4 @@
+export * from './errorCodes';
+export * from './phone';
+export * from './schemas';
+export * from './types';

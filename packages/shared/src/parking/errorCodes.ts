@@ -1,0 +1,1 @@
+export const PARKING_ERROR_STATUS = {} as const;
