@@ -1,0 +1,105 @@
+import type {
+  FeeKind,
+  LocalizedText,
+  PostalAddress,
+  SubscriptionStatus,
+  TagStatus,
+  VehicleClass,
+} from '@voiela/shared';
+import type { Generated } from 'kysely';
+
+export interface Seller {
+  name: string;
+  address: PostalAddress;
+  siren: string;
+  vatNumber: string;
+  registry: string;
+  capitalCents: number;
+}
+
+export type EditedField = 'email' | 'name' | 'phone' | 'address';
+
+export interface AccountsTables {
+  rateLimits: { key: string; points: number; expire: number | null };
+  auditLog: {
+    id: Generated<number>;
+    actor: string;
+    arguments: string[];
+    startedAt: Date;
+    status: 'started' | 'succeeded' | 'failed';
+    counts: Record<string, number | string> | null;
+  };
+  operator: {
+    isSingleton: Generated<boolean>;
+    seller: Seller;
+    supportEmail: string;
+    supportPhone: string;
+    signUpUrl: string;
+    terminationUrl: string;
+    privacyUrl: string;
+  };
+  plans: {
+    code: string;
+    name: LocalizedText;
+    description: LocalizedText;
+    feeCents: number;
+    feeKind: FeeKind;
+    displayOrder: number | null;
+  };
+  users: {
+    id: Generated<string>;
+    customerRef: string;
+    email: string;
+    passwordHash: string | null;
+    firstName: string;
+    lastName: string;
+    phone: string;
+    address: PostalAddress;
+    editedFields: Generated<EditedField[]>;
+    invitedAt: Date | null;
+    deletedAt: Date | null;
+  };
+  subscriptions: {
+    id: Generated<string>;
+    userId: string;
+    planCode: string;
+    startDate: string;
+    status: Generated<SubscriptionStatus>;
+    deactivatedAt: Date | null;
+    paymentLast4: string;
+  };
+  tags: {
+    id: Generated<string>;
+    userId: string;
+    number: string;
+    plate: string;
+    isPlateEdited: Generated<boolean>;
+    vehicleClass: VehicleClass;
+    nickname: string | null;
+    startDate: string;
+    status: Generated<TagStatus>;
+    deactivatedAt: Date | null;
+    lostAt: Date | null;
+  };
+  authSessions: {
+    id: Generated<string>;
+    userId: string;
+    generation: number;
+    rotatedAt: Date;
+  };
+  authTokens: {
+    accessTokenHash: Buffer;
+    refreshTokenHash: Buffer;
+    sessionId: string;
+    userId: string;
+    generation: number;
+    issuedAt: Date;
+  };
+  loginAttempts: { emailHash: Buffer; attemptCount: number; expiresAt: Date };
+  passwordLinks: {
+    tokenHash: Buffer;
+    userId: string;
+    email: string;
+    expiresAt: Date;
+  };
+}

@@ -1,0 +1,1 @@
+export type TripsTables = Record<never, never>;

@@ -1,0 +1,13 @@
+import type { Config } from '../config/config';
+import type { ServerContext } from '../context';
+
+/** A unit of background work. It may run again, so it must be idempotent. */
+export interface Job {
+  name: string;
+  /** A cron expression in UTC. One server process runs each occurrence. */
+  schedule?: string;
+  /** While false, queued jobs of this name wait and none is scheduled. */
+  isEnabled?: (config: Config) => boolean;
+  /** Receives the payload given to enqueueJob. Throwing schedules a retry. */
+  run: (context: ServerContext, payload: never) => Promise<unknown>;
+}

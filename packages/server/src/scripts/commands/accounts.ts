@@ -1,0 +1,77 @@
+import { migrateDatabase } from '../../db/migrate';
+import { importOperator } from '../../services/accounts/importOperator';
+import { importSubscribers } from '../../services/accounts/importSubscribers';
+import { SUBSCRIBER_COLUMNS } from '../../services/accounts/parseSubscriberRow';
+import { getUserByEmail } from '../../services/accounts/users';
+import { inviteSubscribers } from '../../services/auth/inviteSubscribers';
+import { clearLoginAttempts } from '../../services/auth/loginLock';
+import { createPasswordLink } from '../../services/auth/passwordLinks';
+import type { Cli } from '../cli';
+
+export function registerAccountsCommands(cli: Cli): void {
+  // Not audited: the audit table may not exist, and kysely_migration records it.
+  cli.program
+    .command('migrate')
+    .description('Apply pending database migrations')
+    .action(() =>
+      cli.runQuery(async context => ({
+        'migrations applied': await migrateDatabase(context),
+      }))
+    );
+
+  cli
+    .getGroup('import')
+    .command('operator <file>')
+    .description('Load the seller, support contacts, links and plans (JSON)')
+    .action((file: string) =>
+      cli.runMutation(context => importOperator(context, file))
+    );
+
+  cli
+    .getGroup('import')
+    .command('subscribers <file>')
+    .description('Load subscribers from a CSV file with one row per tag')
+    .addHelpText('after', `\nColumns: ${SUBSCRIBER_COLUMNS.join(', ')}`)
+    .action((file: string) =>
+      cli.runMutation((context, reporter) =>
+        importSubscribers(context, file, reporter)
+      )
+    );
+
+  cli.program
+    .command('invite')
+    .description(
+      'Mail a set-password link, once, to each subscriber without a password'
+    )
+    .action(() =>
+      cli.runMutation(async (context, reporter) => ({
+        'invitations queued': await inviteSubscribers(context, count =>
+          reporter.reportProgress(count, 'invitations queued')
+        ),
+      }))
+    );
+
+  cli
+    .getGroup('user')
+    .command('link <email>')
+    .description('Print a one-time link, valid 7 days, that sets the password')
+    .action((email: string) =>
+      cli.runMutation(async context => {
+        const user = await getUserByEmail(context.db, email);
+        cli.printLine(await createPasswordLink(context, user, 'invitation'));
+        return { 'links created': 1 };
+      })
+    );
+
+  cli
+    .getGroup('user')
+    .command('unlock <email>')
+    .description('Remove the temporary sign-in lock')
+    .action((email: string) =>
+      cli.runMutation(async ({ db }) => {
+        const user = await getUserByEmail(db, email);
+        await clearLoginAttempts(db, user.email);
+        return { 'users unlocked': 1 };
+      })
+    );
+}

@@ -1,0 +1,73 @@
+// Upserts the staged rows, keeping what subscribers changed in the app.
+
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { countAffectedRows } from '../../db/countAffectedRows';
+import type { Counts } from '../imports/reporter';
+
+const skipDeletedUsersQuery = sql`
+  delete from staged_subscribers staged using users
+  where users.customer_ref = staged.customer_ref and users.deleted_at is not null`;
+
+const mergedUserValues = sql`(
+  case when 'email' = any (users.edited_fields)
+    then users.email else excluded.email end,
+  case when 'name' = any (users.edited_fields)
+    then users.first_name else excluded.first_name end,
+  case when 'name' = any (users.edited_fields)
+    then users.last_name else excluded.last_name end,
+  case when 'phone' = any (users.edited_fields)
+    then users.phone else excluded.phone end,
+  case when 'address' = any (users.edited_fields)
+    then users.address else excluded.address end
+)`;
+
+const upsertUsersQuery = sql`
+  insert into users (customer_ref, email, first_name, last_name, phone, address)
+  select distinct on (customer_ref)
+    customer_ref, email, first_name, last_name, phone, address
+  from staged_subscribers order by customer_ref, line
+  on conflict (customer_ref) do update
+  set (email, first_name, last_name, phone, address) = ${mergedUserValues}
+  where users.deleted_at is null and ${mergedUserValues}
+    <> (users.email, users.first_name, users.last_name, users.phone, users.address)`;
+
+const upsertSubscriptionsQuery = sql`
+  insert into subscriptions as stored (user_id, plan_code, start_date, payment_last4)
+  select users.id, plan_code, min(start_date), payment_last4
+  from staged_subscribers join users using (customer_ref)
+  group by users.id, plan_code, payment_last4
+  on conflict (user_id) do update
+  set plan_code = excluded.plan_code,
+    payment_last4 = excluded.payment_last4,
+    start_date = least(stored.start_date, excluded.start_date)
+  where excluded.start_date < stored.start_date
+    or excluded.plan_code <> stored.plan_code
+    or excluded.payment_last4 <> stored.payment_last4`;
+
+const upsertTagsQuery = sql`
+  insert into tags (user_id, number, plate, vehicle_class, start_date)
+  select distinct users.id, tag_number, plate, vehicle_class, start_date
+  from staged_subscribers join users using (customer_ref)
+  on conflict (number) do update
+  set plate = case when tags.is_plate_edited then tags.plate else excluded.plate end,
+    vehicle_class = excluded.vehicle_class,
+    start_date = excluded.start_date
+  where (not tags.is_plate_edited and tags.plate <> excluded.plate)
+    or tags.vehicle_class <> excluded.vehicle_class
+    or tags.start_date <> excluded.start_date`;
+
+export async function mergeStagedSubscribers(db: Database): Promise<Counts> {
+  const skippedCount = await countAffectedRows(db, skipDeletedUsersQuery);
+  const counts = {
+    'customers written': await countAffectedRows(db, upsertUsersQuery),
+    'subscriptions written': await countAffectedRows(
+      db,
+      upsertSubscriptionsQuery
+    ),
+    'tags written': await countAffectedRows(db, upsertTagsQuery),
+    'rows of deleted accounts skipped': skippedCount,
+  };
+  await sql`analyze users, subscriptions, tags`.execute(db);
+  return counts;
+}

@@ -1,0 +1,85 @@
+// The CSV reader that every importer uses.
+
+import { mapColumnIndexes } from './csvHeader';
+import { CsvRow } from './csvRow';
+import { InputError, RowError } from './errors';
+import { readCsvRecords } from './readCsvRecords';
+import type { Reporter } from './reporter';
+
+const PROGRESS_INTERVAL_ROWS = 10_000;
+
+export interface CsvLayout<Column extends string, Item> {
+  requiredColumns: readonly Column[];
+  optionalColumns?: readonly Column[];
+  /** Throws RowError to reject the row. Returns null to skip it silently. */
+  parseRow: (row: CsvRow<Column>) => Item | null;
+}
+
+function isBlank(field: string): boolean {
+  return field.trim() === '';
+}
+
+/** A wrong count means shifted columns, as after an unquoted decimal comma. */
+function assertFieldCount(fields: string[], expectedCount: number): void {
+  if (fields.length === expectedCount) return;
+  if (
+    fields.length < expectedCount ||
+    !fields.slice(expectedCount).every(isBlank)
+  ) {
+    throw new RowError(
+      `has ${fields.length} fields; the header has ${expectedCount}`
+    );
+  }
+}
+
+/**
+ * Yields the parsed rows of `source`. Accepts any of four delimiters, title rows,
+ * columns in any order or letter case, unknown columns, blank rows and repeated
+ * headers. Throws InputError if the file has no data row.
+ */
+export async function* readCsv<Column extends string, Item>(
+  source: string,
+  reporter: Reporter,
+  { requiredColumns, optionalColumns = [], parseRow }: CsvLayout<Column, Item>
+): AsyncGenerator<Item> {
+  let headerFields: string[] = [];
+  let indexByColumn: Map<string, number> | undefined;
+  let rowCount = 0;
+
+  for await (const { line, fields } of readCsvRecords(
+    source,
+    requiredColumns
+  )) {
+    if (!indexByColumn) {
+      headerFields = fields.slice(
+        0,
+        fields.findLastIndex(field => !isBlank(field)) + 1
+      );
+      indexByColumn = mapColumnIndexes(headerFields, [
+        ...requiredColumns,
+        ...optionalColumns,
+      ]);
+      continue;
+    }
+    const isRepeatedHeader = headerFields.every(
+      (name, index) => name === fields[index]
+    );
+    if (isRepeatedHeader || fields.every(isBlank)) continue;
+
+    rowCount += 1;
+    if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
+      reporter.reportProgress(rowCount, 'rows read');
+    }
+    let item: Item | null = null;
+    try {
+      assertFieldCount(fields, headerFields.length);
+      item = parseRow(new CsvRow(line, fields, indexByColumn));
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      reporter.rejectRow(line, error.message);
+    }
+    if (item !== null) yield item;
+  }
+  if (rowCount === 0)
+    throw new InputError('The file has a header but no rows.');
+}
