@@ -1,0 +1,67 @@
+// An inline notice with an optional action.
+
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { radii, spacing } from '../theme/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const ICON_BY_TONE = {
+  action: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof ICON_BY_TONE;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+export default function Banner({
+  message,
+  tone = 'action',
+  icon,
+  action,
+}: BannerProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.inset }]}
+    >
+      <Icon icon={icon ?? ICON_BY_TONE[tone]} color={tone} size={20} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" color="action">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingHorizontal: spacing.m,
+    borderRadius: radii.m,
+  },
+  message: { flex: 1, paddingVertical: spacing.m },
+  action: { maxWidth: '40%', justifyContent: 'center' },
+});

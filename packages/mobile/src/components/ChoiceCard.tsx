@@ -1,0 +1,75 @@
+// One option among several: an outlined card that turns blue when selected.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { radii, spacing } from '../theme/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+interface ChoiceCardProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Replaces the radio mark on the right, for example with a price. */
+  trailing?: ReactNode;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export default function ChoiceCard({
+  title,
+  subtitle,
+  icon,
+  trailing,
+  isSelected,
+  isDisabled = false,
+  onPress,
+}: ChoiceCardProps) {
+  const { colors } = useTheme();
+  const iconColor = isSelected ? 'action' : 'secondary';
+  const stateStyle = isSelected
+    ? { borderColor: colors.action, backgroundColor: colors.actionTint }
+    : { borderColor: colors.hairline };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.card, stateStyle]}
+    >
+      {icon && <Icon icon={icon} color={iconColor} />}
+      <View style={styles.body}>
+        <AppText variant="strong">{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing ?? (
+        <Icon icon={isSelected ? CircleCheck : Circle} color={iconColor} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.m,
+    borderRadius: radii.m,
+    borderWidth: 1.5,
+  },
+  body: { flex: 1, gap: 2 },
+});

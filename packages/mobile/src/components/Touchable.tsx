@@ -1,0 +1,42 @@
+// The base of every control: a 44-point target that shows when it is pressed.
+
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE,
+  PRESSED_OPACITY,
+} from '../theme/theme';
+
+interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function Touchable({
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDevice } from '../context/deviceServices';
+import { openLink } from '../helpers/openLink';
+import { revokePendingTokens, signIn, signOut } from '../services/auth';
+import { getHostedPageUrl } from '../services/transport';
+import {
+  selectSessionStatus,
+  useSessionStore,
+  type SessionStatus,
+} from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
+import { PROFILE_QUERY_KEY } from './useAccount';
+import { useIsOnline } from './useIsOnline';
+import { setUserQueryData } from './useUserQuery';
+
+export function useSessionStatus(): SessionStatus {
+  return useSessionStore(selectSessionStatus);
+}
+
+export function useSignIn() {
+  return useMutation({
+    mutationFn: signIn,
+    onSuccess: user => setUserQueryData(user.id, PROFILE_QUERY_KEY, user),
+  });
+}
+
+/** Asks for confirmation, then signs out. */
+export function useSignOut() {
+  const { t } = useTranslation();
+  return useMutation({
+    async mutationFn() {
+      const isConfirmed = await getDevice().requestConfirmation({
+        title: t('menu.signOutTitle'),
+        message: t('menu.signOutMessage'),
+        confirmLabel: t('menu.signOut'),
+        cancelLabel: t('common.cancel'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await signOut();
+    },
+    onError: () => showToast(t('common.saveFailed')),
+  });
+}
+
+export function useOpenForgotPassword(): () => void {
+  const { i18n } = useTranslation();
+  return () => openLink(getHostedPageUrl('/password/forgot', i18n.language));
+}
+
+/** Completes offline sign-outs at startup and whenever the network returns. */
+export function useTokenRevocation(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) void revokePendingTokens();
+  }, [isOnline]);
+}

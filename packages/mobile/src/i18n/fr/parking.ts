@@ -1,0 +1,3 @@
+export const parking = {};
+
+export const parkingErrors = {};

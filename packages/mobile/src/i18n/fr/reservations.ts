@@ -1,0 +1,3 @@
+export const reservations = {};
+
+export const reservationsErrors = {};

@@ -1,0 +1,9 @@
+import AppearanceScreen from '../screens/menu/AppearanceScreen';
+import LanguageScreen from '../screens/menu/LanguageScreen';
+import NavAppScreen from '../screens/menu/NavAppScreen';
+
+export const MENU_SCREENS = {
+  Appearance: AppearanceScreen,
+  Language: LanguageScreen,
+  NavApp: NavAppScreen,
+};

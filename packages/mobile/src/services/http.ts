@@ -1,0 +1,81 @@
+// Sends API requests with the access token, refreshing it once on a 401.
+
+import { ApiError, hasErrorCode, type TokenPair } from '@voiela/shared';
+import type { AxiosRequestConfig } from 'axios';
+import { getDevice } from '../context/deviceServices';
+import { selectUserId, useSessionStore } from '../stores/sessionStore';
+import { executeRequest } from './transport';
+
+const pendingRefreshByTokens = new Map<TokenPair, Promise<void>>();
+
+/** Does nothing if the session has changed, so a late response cannot revive it. */
+async function replaceTokens(
+  oldTokens: TokenPair,
+  tokens: TokenPair | null
+): Promise<void> {
+  if (useSessionStore.getState().tokens !== oldTokens) return;
+  await useSessionStore.saveState({ tokens }).catch(getDevice().reportError);
+}
+
+/** Only a refusal expires the session. A network or server error is rethrown. */
+async function requestRefresh(tokens: TokenPair): Promise<void> {
+  try {
+    const newTokens = await executeRequest<TokenPair>({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken: tokens.refreshToken },
+    });
+    await replaceTokens(tokens, newTokens);
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+    await replaceTokens(tokens, null);
+  }
+}
+
+/** Concurrent callers share one request. */
+function refreshTokens(tokens: TokenPair): Promise<void> {
+  const pendingRefresh =
+    pendingRefreshByTokens.get(tokens) ??
+    requestRefresh(tokens).finally(() => pendingRefreshByTokens.delete(tokens));
+  pendingRefreshByTokens.set(tokens, pendingRefresh);
+  return pendingRefresh;
+}
+
+function executeWithTokens<Body>(
+  config: AxiosRequestConfig,
+  tokens: TokenPair
+): Promise<Body> {
+  return executeRequest({
+    ...config,
+    headers: {
+      ...config.headers,
+      Authorization: `Bearer ${tokens.accessToken}`,
+    },
+  });
+}
+
+/** Sends as the user who is signed in at the time of the call, or as a visitor. */
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig
+): Promise<Body> {
+  const session = useSessionStore.getState();
+  if (!session.tokens) return executeRequest(config);
+
+  try {
+    return await executeWithTokens(config, session.tokens);
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+  }
+
+  if (useSessionStore.getState().tokens === session.tokens) {
+    await refreshTokens(session.tokens);
+  }
+  const newSession = useSessionStore.getState();
+  if (
+    !newSession.tokens ||
+    selectUserId(newSession) !== selectUserId(session)
+  ) {
+    throw new ApiError('unauthorized', 'The session ended during the request.');
+  }
+  return executeWithTokens(config, newSession.tokens);
+}

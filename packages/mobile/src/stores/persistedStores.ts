@@ -1,0 +1,18 @@
+// Every persisted store. Each is loaded before the first screen is shown.
+
+import { useSessionStore } from './sessionStore';
+import { useSettingsStore } from './settingsStore';
+
+interface PersistedStore {
+  loadState: () => Promise<void>;
+  resetState: () => Promise<void>;
+}
+
+/** Kept at sign-out. */
+export const DEVICE_STORES: PersistedStore[] = [
+  useSessionStore,
+  useSettingsStore,
+];
+
+/** Reset at sign-out, and when a different user signs in. */
+export const USER_STORES: PersistedStore[] = [];
