@@ -47,7 +47,11 @@ async function openFile(filePath: string): Promise<AsyncIterable<Buffer>> {
     );
   }
   const fileStream = createReadStream(filePath);
-  return extension === 'gz' ? fileStream.compose(createGunzip()) : fileStream;
+  if (extension !== 'gz') return fileStream;
+  const gunzip = createGunzip();
+  // A failure destroys `gunzip`, so it reaches the caller's iteration.
+  pipeline(fileStream, gunzip).catch(() => {});
+  return gunzip;
 }
 
 async function* readFileBytes(filePath: string): AsyncGenerator<Buffer> {

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory =>
+      ['chromium', 'chromium-browser'].map(name => path.join(directory, name))
+    );
+  const executablePath =
+    process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error(
+      'chromium is not on PATH. Install it, or set CHROMIUM_PATH.'
+    );
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions() {
+  // SwiftShader gives the map WebGL on a machine without a GPU.
+  return {
+    executablePath: findChromium(),
+    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+  };
+}

@@ -1,0 +1,15 @@
+// A narrow window shows the app. A wide one shows the panel, whose phone frame
+// is an iframe of this same page. `?panel` forces the panel.
+
+import { createRoot } from 'react-dom/client';
+import './preview.css';
+
+const MIN_PANEL_WIDTH = 800;
+
+const isPanel =
+  window.innerWidth >= MIN_PANEL_WIDTH || location.search === '?panel';
+const { default: Root } = isPanel
+  ? await import('./panel/Panel')
+  : await import('./PreviewApp');
+
+createRoot(document.getElementById('root') as HTMLElement).render(<Root />);

@@ -1,0 +1,28 @@
+// The app in a phone frame, beside the development controls.
+
+import LoginsSection from './LoginsSection';
+import MailSection from './MailSection';
+import NetworkSection from './NetworkSection';
+import './panel.css';
+import PositionSection from './PositionSection';
+
+export default function Panel() {
+  return (
+    <main className="workspace">
+      <iframe className="phone" title="Voielà" src="/" />
+      <aside className="panel" lang="en">
+        <header>
+          <h1>Voielà preview</h1>
+          <p>
+            The app's own screens against the real server. Accounts, places,
+            roads and prices are demo data.
+          </p>
+        </header>
+        <LoginsSection />
+        <NetworkSection />
+        <PositionSection />
+        <MailSection />
+      </aside>
+    </main>
+  );
+}

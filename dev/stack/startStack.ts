@@ -1,0 +1,62 @@
+// Starts the simulators, hands their addresses to the real server, loads the
+// demo data and serves the preview.
+
+import { startSmtpInbox } from '@voiela/server/src/__tests__/support/smtpInbox';
+import { parseConfig } from '@voiela/server/src/config/config';
+import { createContext } from '@voiela/server/src/context';
+import { migrateDatabase } from '@voiela/server/src/db/migrate';
+import { startServer } from '@voiela/server/src/startServer';
+import { loadDemoData } from '../demo/loadDemoData';
+import { createControlRouter } from './controlRouter';
+import { startPreviewServer } from './previewServer';
+
+interface StackOptions {
+  databaseUrl: string;
+  apiPort: number;
+  webPort: number;
+  /** Serves a production build of the preview instead of Vite's dev server. */
+  isPreviewBuilt: boolean;
+}
+
+export async function startStack({
+  databaseUrl,
+  apiPort,
+  webPort,
+  isPreviewBuilt,
+}: StackOptions) {
+  const apiUrl = `http://localhost:${apiPort}`;
+  const inbox = await startSmtpInbox();
+  const context = createContext(
+    parseConfig({
+      LOG_LEVEL: 'warn',
+      PUBLIC_URL: apiUrl,
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      PORT: String(apiPort),
+      TRUST_PROXY: 'loopback',
+      SMTP_URL: inbox.url,
+      MAIL_FROM: 'Voielà <ne-pas-repondre@example.org>',
+    })
+  );
+
+  await migrateDatabase(context);
+  await loadDemoData(context);
+  const server = await startServer(context);
+  const previewServer = await startPreviewServer({
+    port: webPort,
+    apiUrl,
+    isBuilt: isPreviewBuilt,
+    controlRouters: [createControlRouter(context, inbox)],
+  });
+
+  return {
+    apiUrl,
+    previewUrl: `http://localhost:${webPort}`,
+    async stop() {
+      await previewServer.close();
+      await server.stop();
+      await inbox.stop();
+      await context.pool.end();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+// The child process of forkTemporaryStack. It runs until its parent disconnects.
+
+import { once } from 'node:events';
+import {
+  createDatabase,
+  dropDatabase,
+  generateDatabaseName,
+  getDatabaseUrl,
+} from '@voiela/server/src/__tests__/support/databaseAdmin';
+import { findFreePort } from './ports';
+import { startStack } from './startStack';
+
+const stopSignal = Promise.race([
+  once(process, 'disconnect'),
+  once(process, 'SIGINT'),
+]);
+const databaseName = generateDatabaseName('e2e');
+await createDatabase(databaseName);
+try {
+  const stack = await startStack({
+    databaseUrl: getDatabaseUrl(databaseName),
+    apiPort: await findFreePort(),
+    webPort: await findFreePort(),
+    isPreviewBuilt: true,
+  });
+  process.send?.(stack.previewUrl);
+  await stopSignal;
+  await stack.stop();
+} finally {
+  await dropDatabase(databaseName);
+}
+process.exit(0);

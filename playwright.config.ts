@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'fr-FR',
+    timezoneId: 'Europe/Paris',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+});

@@ -1,0 +1,20 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Jest has no native layout, so these two libraries get their measurements here.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+    ),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+  };
+});
