@@ -2,6 +2,7 @@
 
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
+import { useVehiclesStore } from './vehiclesStore';
 
 interface PersistedStore {
   loadState: () => Promise<void>;
@@ -12,6 +13,7 @@ interface PersistedStore {
 export const DEVICE_STORES: PersistedStore[] = [
   useSessionStore,
   useSettingsStore,
+  useVehiclesStore,
 ];
 
 /** Reset at sign-out, and when a different user signs in. */
