@@ -1,1 +1,6 @@
-export {};
+export * from './dataCredits';
+export * from './openingHours';
+export * from './rules';
+export * from './schemas';
+export * from './types';
+export * from './vocabulary';
