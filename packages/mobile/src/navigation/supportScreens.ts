@@ -1,1 +1,3 @@
-export const SUPPORT_SCREENS = {};
+import HelpScreen from '../screens/support/HelpScreen';
+
+export const SUPPORT_SCREENS = { Help: HelpScreen };
