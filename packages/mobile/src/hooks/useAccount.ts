@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import {
   fetchOperatorContacts,
   fetchPlans,
   fetchProfile,
   fetchSubscription,
 } from '../services/accounts';
+import { COMMON_QUERY_SCOPE } from '../services/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryPersistence';
 import { useUserQuery } from './useUserQuery';
 
@@ -29,10 +30,12 @@ export function usePlans() {
   });
 }
 
+export const OPERATOR_QUERY_OPTIONS = queryOptions({
+  ...PERSISTED_QUERY_OPTIONS,
+  queryKey: [COMMON_QUERY_SCOPE, 'operator'],
+  queryFn: fetchOperatorContacts,
+});
+
 export function useOperatorContacts() {
-  return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: ['operator'],
-    queryFn: fetchOperatorContacts,
-  });
+  return useQuery(OPERATOR_QUERY_OPTIONS);
 }

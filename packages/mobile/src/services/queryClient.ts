@@ -22,6 +22,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Starts the key of a query that is the same for every user. Sign-out keeps it. */
+export const COMMON_QUERY_SCOPE = 'common';
+
 /** Prefixes `key` with its owner, so that one user never reads another's cache. */
 export function buildUserQueryKey(
   userId: string | null,

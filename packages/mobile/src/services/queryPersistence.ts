@@ -1,10 +1,14 @@
 // Saves queries marked `isPersisted`, one storage entry each, for offline use.
 
-import type { QueryKey } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 import * as yup from 'yup';
 import { getDevice } from '../context/deviceServices';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
-import { isReadableByUser, queryClient } from './queryClient';
+import {
+  COMMON_QUERY_SCOPE,
+  isReadableByUser,
+  queryClient,
+} from './queryClient';
 
 const KEY_PREFIX = 'query:';
 const MAX_STORED_QUERIES = 200;
@@ -90,13 +94,20 @@ export function startSavingQueries(): () => void {
   });
 }
 
-/** Deletes the cached responses. Mounted queries fetch theirs again. */
+/** Deletes the responses outside COMMON_QUERY_SCOPE. Mounted queries fetch theirs again. */
 export async function clearQueryCache(): Promise<void> {
-  queryClient.removeQueries({ type: 'inactive' });
+  const commonQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [COMMON_QUERY_SCOPE] });
+  const predicate = (query: Query) => !commonQueries.includes(query);
+  queryClient.removeQueries({ type: 'inactive', predicate });
   const userId = selectUserId(useSessionStore.getState());
   queryClient.removeQueries({
     predicate: query => !isReadableByUser(query.queryKey, userId),
   });
-  void queryClient.resetQueries();
-  await removeStorageKeys(await listStorageKeys());
+  void queryClient.resetQueries({ predicate });
+
+  const commonKeys = commonQueries.map(query => KEY_PREFIX + query.queryHash);
+  const storageKeys = await listStorageKeys();
+  await removeStorageKeys(storageKeys.filter(key => !commonKeys.includes(key)));
 }
