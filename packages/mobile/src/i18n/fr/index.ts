@@ -2,6 +2,7 @@ import type { ErrorCode, FieldErrorCode } from '@voiela/shared';
 import { accounts, accountsErrors, accountsFieldErrors } from './accounts';
 import { billing, billingErrors } from './billing';
 import { common, commonErrors, commonFieldErrors, tabs } from './common';
+import { device } from './device';
 import { home } from './home';
 import { menu } from './menu';
 import { parking, parkingErrors } from './parking';
@@ -14,6 +15,7 @@ export const fr = {
   accounts,
   billing,
   common,
+  device,
   home,
   menu,
   parking,
