@@ -6,6 +6,7 @@ import { parseConfig } from '@voiela/server/src/config/config';
 import { createContext } from '@voiela/server/src/context';
 import { migrateDatabase } from '@voiela/server/src/db/migrate';
 import { startServer } from '@voiela/server/src/startServer';
+import { createBasemapRouter } from '../basemap/basemapRouter';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createControlRouter } from './controlRouter';
 import { startPreviewServer } from './previewServer';
@@ -46,7 +47,10 @@ export async function startStack({
     port: webPort,
     apiUrl,
     isBuilt: isPreviewBuilt,
-    controlRouters: [createControlRouter(context, inbox)],
+    controlRouters: [
+      createControlRouter(context, inbox),
+      createBasemapRouter(),
+    ],
   });
 
   return {

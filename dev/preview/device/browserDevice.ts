@@ -13,6 +13,7 @@ import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createLazyView } from './createLazyView';
 import { fileActions } from './fileActions';
 import { files, pickAttachment } from './files';
+import LazyMapView from './map/LazyMapView';
 import { showDialog } from './showDialog';
 import { createStorage } from './storage';
 
@@ -72,7 +73,7 @@ export const browserDevice: DeviceServices = {
     document.documentElement.style.colorScheme = colorScheme ?? '';
   },
   reportError: error => console.error(error),
-  MapView: createLazyView(() => import('./map/BrowserMapView')),
+  MapView: LazyMapView,
   PdfView: createLazyView(() => import('./BrowserPdfView')),
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -18,3 +18,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
   };
 });
+
+// The sheet stays hidden until it is measured. Its own mock lacks these two members.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  useBottomSheetScrollableCreator: () => undefined,
+}));

@@ -1,5 +1,6 @@
 // Every persisted store. Each is loaded before the first screen is shown.
 
+import { useRecentSearchesStore } from './recentSearchesStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
 import { useVehiclesStore } from './vehiclesStore';
@@ -17,4 +18,4 @@ export const DEVICE_STORES: PersistedStore[] = [
 ];
 
 /** Reset at sign-out, and when a different user signs in. */
-export const USER_STORES: PersistedStore[] = [];
+export const USER_STORES: PersistedStore[] = [useRecentSearchesStore];
