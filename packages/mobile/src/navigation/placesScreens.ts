@@ -1,1 +1,3 @@
-export const PLACES_SCREENS = {};
+import PlaceDetailScreen from '../screens/map/PlaceDetailScreen';
+
+export const PLACES_SCREENS = { PlaceDetail: PlaceDetailScreen };

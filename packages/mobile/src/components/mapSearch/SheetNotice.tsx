@@ -1,0 +1,33 @@
+// An empty or error state that is compact enough for the sheet's half stop.
+
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/theme';
+import AppText from '../AppText';
+import Button from '../Button';
+
+interface SheetNoticeProps {
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export default function SheetNotice({
+  title,
+  message,
+  action,
+}: SheetNoticeProps) {
+  return (
+    <View aria-live="polite" style={styles.notice}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <AppText color="secondary">{message}</AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.xs, paddingTop: spacing.m },
+  action: { marginTop: spacing.m },
+});

@@ -1,0 +1,45 @@
+// The cost of charging: an itemized tariff, else the publisher's own text.
+
+import type { EvDetails } from '@voiela/shared';
+import { useTranslation } from 'react-i18next';
+import { formatTariffAmount } from '../../helpers/placeFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
+import ListRow from '../ListRow';
+
+const TARIFF_COMPONENTS = [
+  'perKwhMilli',
+  'perChargingHourMilli',
+  'perSessionMilli',
+  'perIdleHourMilli',
+] as const;
+
+interface EvPriceRowsProps {
+  details: EvDetails;
+}
+
+export default function EvPriceRows({
+  details: { isFree, evTariff, evPrice },
+}: EvPriceRowsProps) {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  if (isFree) return <ListRow title={t('places.free')} />;
+  if (!evTariff)
+    return <ListRow title={evPrice ?? t('places.priceNotPublished')} />;
+
+  const notes = [
+    evTariff.isStartingPrice && t('places.ev.startingPrice'),
+    !evTariff.includesVat && t('places.ev.excludingVat'),
+  ];
+  return TARIFF_COMPONENTS.map(component => {
+    const amountMilli = evTariff[component];
+    if (amountMilli === null) return null;
+    return (
+      <ListRow
+        key={component}
+        title={t(`places.ev.tariff.${component}`)}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        amount={formatTariffAmount(amountMilli, evTariff.currency, language)}
+      />
+    );
+  });
+}

@@ -1,0 +1,38 @@
+// A row of tiles with a place's headline figures.
+
+import type { Place } from '@voiela/shared';
+import { StyleSheet, View } from 'react-native';
+import { getPlaceFacts } from '../../helpers/placeFacts';
+import { usePlaceFormatContext } from '../../hooks/usePlaceFormatContext';
+import { spacing } from '../../theme/theme';
+import AppText from '../AppText';
+import Card from '../Card';
+
+interface PlaceFactsProps {
+  place: Place;
+}
+
+export default function PlaceFacts({ place }: PlaceFactsProps) {
+  const facts = getPlaceFacts(place, usePlaceFormatContext());
+  if (facts.length === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      {facts.map(({ value, label }) => (
+        <Card key={label} style={styles.tile}>
+          <View accessible>
+            <AppText variant="heading">{value}</AppText>
+            <AppText variant="caption" color="secondary">
+              {label}
+            </AppText>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
+  tile: { flexGrow: 1, flexBasis: 104, padding: spacing.m },
+});
