@@ -17,23 +17,34 @@ export function normalizeColumnName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 
+export function listMissingColumns(
+  headerFields: string[],
+  columns: readonly string[]
+): string[] {
+  const names = new Set(headerFields.map(normalizeColumnName));
+  return columns.filter(column => !names.has(normalizeColumnName(column)));
+}
+
+/** The header is the first row that has all the columns of one of `columnLists`. */
 export function findCsvHeader(
   leadingText: string,
-  requiredColumns: readonly string[]
+  columnLists: (readonly string[])[]
 ): CsvHeader {
   if (leadingText.trim() === '') throw new InputError('The file is empty.');
 
-  let fewestMissingColumns = requiredColumns;
+  let fewestMissingColumns = columnLists.flat();
   const lines = leadingText.split(/\r\n|\n|\r/, MAX_HEADER_LINE);
   for (const [index, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
-      const names = new Set(line.split(delimiter).map(normalizeColumnName));
-      const missingColumns = requiredColumns.filter(
-        column => !names.has(normalizeColumnName(column))
-      );
-      if (missingColumns.length === 0) return { line: index + 1, delimiter };
-      if (missingColumns.length < fewestMissingColumns.length) {
-        fewestMissingColumns = missingColumns;
+      for (const columns of columnLists) {
+        const missingColumns = listMissingColumns(
+          line.split(delimiter),
+          columns
+        );
+        if (missingColumns.length === 0) return { line: index + 1, delimiter };
+        if (missingColumns.length < fewestMissingColumns.length) {
+          fewestMissingColumns = missingColumns;
+        }
       }
     }
   }

@@ -1,6 +1,6 @@
 // The CSV reader that every importer uses.
 
-import { mapColumnIndexes } from './csvHeader';
+import { listMissingColumns, mapColumnIndexes } from './csvHeader';
 import { CsvRow } from './csvRow';
 import { InputError, RowError } from './errors';
 import { readCsvRecords } from './readCsvRecords';
@@ -35,29 +35,38 @@ function assertFieldCount(fields: string[], expectedCount: number): void {
 /**
  * Yields the parsed rows of `source`. Accepts any of four delimiters, title rows,
  * columns in any order or letter case, unknown columns, blank rows and repeated
- * headers. Throws InputError if the file has no data row.
+ * headers. Throws InputError if the file has no data row. The header selects
+ * between `defaultLayout` and `otherLayouts`.
  */
 export async function* readCsv<Column extends string, Item>(
   source: string,
   reporter: Reporter,
-  { requiredColumns, optionalColumns = [], parseRow }: CsvLayout<Column, Item>
+  defaultLayout: CsvLayout<Column, Item>,
+  ...otherLayouts: CsvLayout<Column, Item>[]
 ): AsyncGenerator<Item> {
+  const layouts = [defaultLayout, ...otherLayouts];
+  let layout = defaultLayout;
   let headerFields: string[] = [];
   let indexByColumn: Map<string, number> | undefined;
   let rowCount = 0;
 
   for await (const { line, fields } of readCsvRecords(
     source,
-    requiredColumns
+    layouts.map(({ requiredColumns }) => requiredColumns)
   )) {
     if (!indexByColumn) {
       headerFields = fields.slice(
         0,
         fields.findLastIndex(field => !isBlank(field)) + 1
       );
+      layout =
+        layouts.find(
+          ({ requiredColumns }) =>
+            listMissingColumns(fields, requiredColumns).length === 0
+        ) ?? defaultLayout;
       indexByColumn = mapColumnIndexes(headerFields, [
-        ...requiredColumns,
-        ...optionalColumns,
+        ...layout.requiredColumns,
+        ...(layout.optionalColumns ?? []),
       ]);
       continue;
     }
@@ -73,7 +82,7 @@ export async function* readCsv<Column extends string, Item>(
     let item: Item | null = null;
     try {
       assertFieldCount(fields, headerFields.length);
-      item = parseRow(new CsvRow(line, fields, indexByColumn));
+      item = layout.parseRow(new CsvRow(line, fields, indexByColumn));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       reporter.rejectRow(line, error.message);

@@ -42,12 +42,12 @@ function countEmbeddedLineBreaks(fields: string[]): number {
 
 export async function* readCsvRecords(
   source: string,
-  requiredColumns: readonly string[]
+  columnLists: (readonly string[])[]
 ): AsyncGenerator<CsvRecord> {
   const chunks = readText(source);
   try {
     const leadingText = await readLeadingText(chunks);
-    const header = findCsvHeader(leadingText, requiredColumns);
+    const header = findCsvHeader(leadingText, columnLists);
     const parser = new Parser({
       delimiter: header.delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import { readBatches } from '../../db/readBatches';
 import type { Reporter } from './reporter';
 
 /**
@@ -19,14 +20,11 @@ export async function rejectStagedRows(
   await sql`
     analyze rejected_rows;
     delete from ${sql.table(stagingTable)}
-      where line in (select line from rejected_rows);
-    declare rejected_cursor cursor for
-      select line, reason from rejected_rows order by line`.execute(db);
-  for (;;) {
-    const { rows } = await sql<{ line: number; reason: string }>`
-      fetch 5000 from rejected_cursor`.execute(db);
-    if (rows.length === 0) break;
+      where line in (select line from rejected_rows)`.execute(db);
+  const rejectedRows = sql<{ line: number; reason: string }>`
+    select line, reason from rejected_rows order by line`;
+  for await (const rows of readBatches(db, rejectedRows)) {
     for (const { line, reason } of rows) reporter.rejectRow(line, reason);
   }
-  await sql`close rejected_cursor; drop table rejected_rows`.execute(db);
+  await sql`drop table rejected_rows`.execute(db);
 }
