@@ -1,0 +1,62 @@
+// Splits typed text into words, and finds the house number among them.
+
+import { isStopWord, splitText } from '../words';
+
+const MAX_WORD_COUNT = 20;
+const COUNTRY_PATTERN = /(,\s*france|(?<!\bde)[\s,]+belgi(que|um|[eë]))\s*$/i;
+/** A postal routing suffix or a Belgian box number: "cedex 3", "bte 2". */
+const MAILBOX_PATTERN =
+  /\bcedex\b( \d{1,2}\b)?|(?<=\d[a-z]?)[\s,]*(\/|\b(bte|bo[iî]te|bus)\b\.?)\s*[a-z]?\d{0,3}\b/gi;
+const HOUSE_NUMBER_PATTERN = /^(\d{1,4})(bis|ter|quater|quinquies|[a-z])?$/;
+/** A separate "r", "l" or "d" is more often "rue" or an article. */
+const SEPARATE_SUFFIX_PATTERN =
+  /\b(\d{1,4}) (bis|ter|quater|quinquies|[abcefgt](?= )|(?<!\d{4} )[abc]$)\b/;
+
+export interface HouseNumber {
+  /** The number's index in `words`. */
+  wordIndex: number;
+  /** The keys to look up, best first: "12bis", "12b", "12". */
+  keys: string[];
+}
+
+export interface SearchText {
+  words: string[];
+  /** A word that may be a house number. It may also be part of a name. */
+  houseNumber: HouseNumber | null;
+}
+
+const EQUIVALENT_SUFFIXES: Record<string, string> = {
+  b: 'bis',
+  bis: 'b',
+  t: 'ter',
+  ter: 't',
+  q: 'quater',
+  quater: 'q',
+};
+
+function findHouseNumber(words: string[]): HouseNumber | null {
+  for (const [wordIndex, word] of words.entries()) {
+    const [, digits, suffix = ''] = HOUSE_NUMBER_PATTERN.exec(word) ?? [];
+    if (!digits) continue;
+    // After a word, four digits are a postcode or year, and "du 8" is a date.
+    const previousWord = words[wordIndex - 1];
+    const isBeforePostcode = /^\d{4}$/.test(words[wordIndex + 1] ?? '');
+    if (previousWord && digits.length === 4 && !isBeforePostcode) continue;
+    if (previousWord && isStopWord(previousWord)) continue;
+
+    const suffixes = new Set([suffix, EQUIVALENT_SUFFIXES[suffix] ?? '', '']);
+    const keys = [...suffixes].map(text => `${Number(digits)}${text}`);
+    return { wordIndex, keys };
+  }
+  return null;
+}
+
+export function parseSearchText(text: string): SearchText {
+  const addressText = text
+    .replace(COUNTRY_PATTERN, '')
+    .replace(MAILBOX_PATTERN, ' ');
+  const words = splitText(
+    splitText(addressText).join(' ').replace(SEPARATE_SUFFIX_PATTERN, '$1$2')
+  ).slice(0, MAX_WORD_COUNT);
+  return { words, houseNumber: findHouseNumber(words) };
+}

@@ -1,0 +1,134 @@
+import type { Coordinates } from '@voiela/shared';
+import type { Database } from '../../../db/database';
+import { isNumeric } from '../words';
+import {
+  findStreetCandidates,
+  type StreetCandidate,
+} from './findStreetCandidates';
+import { indexNames, matchNames } from './matchNames';
+import type { HouseNumber } from './parseSearchText';
+import {
+  computeDistanceCost,
+  computeSizeScore,
+  COSTS,
+  findCheapest,
+  type ScoredResult,
+} from './ranking';
+import type { Token } from './resolveTokens';
+import { removeCorrections } from './textQueries';
+
+/** A street is less important than its town, and more often sought nearby. */
+const TOWN_SIZE_WEIGHT = 0.5;
+
+interface StreetMatch extends Omit<ScoredResult, 'score'> {
+  cost: number;
+}
+
+/** Tries each split of `tokens` into a street and a town, in either order. */
+function matchStreet(
+  street: StreetCandidate,
+  tokens: Token[]
+): StreetMatch | null {
+  const { postcode, lat, lng } = street;
+  const names = indexNames(street.names);
+  const townNames = indexNames(street.townNames);
+  const matchParts = (
+    nameTokens: Token[],
+    townTokens: Token[]
+  ): StreetMatch | null => {
+    const nameMatch = matchNames(nameTokens, names);
+    if (!nameMatch) return null;
+    const townMatch =
+      townTokens.length > 0
+        ? matchNames(townTokens, townNames, [postcode])
+        : { name: street.townNames[0], cost: 0 };
+    if (!townMatch) return null;
+    const area = `${postcode} ${townMatch.name}`.trim();
+    const cost = nameMatch.cost + townMatch.cost;
+    return { kind: 'street', name: nameMatch.name, area, lat, lng, cost };
+  };
+  return findCheapest(
+    tokens.flatMap((_token, index) => {
+      const [head, tail] = [tokens.slice(0, index), tokens.slice(index)];
+      return [matchParts(head, tail), matchParts(tail, head)];
+    })
+  );
+}
+
+/** "12bis" is "12 bis", and "12a" is "12A". */
+function formatHouseNumber(key: string): string {
+  return key.replace(/[a-z]+/, suffix =>
+    suffix.length > 1 ? ` ${suffix}` : suffix.toUpperCase()
+  );
+}
+
+/** A number that the street lacks gives the street, never a guessed position. */
+function addHouseNumber(
+  match: StreetMatch,
+  street: StreetCandidate,
+  keys: string[]
+): StreetMatch {
+  for (const [index, key] of keys.entries()) {
+    const position = street.housePositions[index];
+    if (!position) continue;
+    const number = formatHouseNumber(key);
+    const isBelgian = street.postcode.length === 4;
+    return {
+      kind: 'address',
+      name: isBelgian ? `${match.name} ${number}` : `${number} ${match.name}`,
+      area: match.area,
+      lat: position[0],
+      lng: position[1],
+      cost: match.cost + (COSTS.unknownHouseNumber * index) / keys.length,
+    };
+  }
+  return { ...match, cost: match.cost + COSTS.unknownHouseNumber };
+}
+
+async function findScoredStreets(
+  db: Database,
+  tokens: Token[],
+  houseNumber: HouseNumber | null,
+  origin: Coordinates | null
+): Promise<ScoredResult[]> {
+  const keys = houseNumber?.keys ?? [];
+  const otherTokens = tokens.filter(
+    (_token, index) => index !== houseNumber?.wordIndex
+  );
+  const streets = await findStreetCandidates(db, otherTokens, keys, origin);
+  return streets.flatMap(street => {
+    const numberedMatch = houseNumber && matchStreet(street, otherTokens);
+    const match = findCheapest([
+      numberedMatch && addHouseNumber(numberedMatch, street, keys),
+      matchStreet(street, tokens),
+    ]);
+    if (!match) return [];
+    const { cost, ...result } = match;
+    const score =
+      TOWN_SIZE_WEIGHT * computeSizeScore(street.population) -
+      computeDistanceCost(result, origin) -
+      COSTS.street -
+      cost;
+    return { ...result, score };
+  });
+}
+
+/** Corrects typos only if the text matches no street as typed. */
+export async function searchStreets(
+  db: Database,
+  tokens: Token[],
+  houseNumber: HouseNumber | null,
+  origin: Coordinates | null
+): Promise<ScoredResult[]> {
+  if (tokens.every(token => isNumeric(token.text))) return [];
+  const literalTokens = removeCorrections(tokens);
+  const results = await findScoredStreets(
+    db,
+    literalTokens,
+    houseNumber,
+    origin
+  );
+  return results.length > 0
+    ? results
+    : findScoredStreets(db, tokens, houseNumber, origin);
+}
