@@ -1,3 +1,17 @@
+import { isMailConfigured } from '../services/mail/mailer';
+import {
+  requeueTicketMail,
+  sendTicketMail,
+  TICKET_MAIL_JOB,
+} from '../services/support/ticketMail';
 import type { Job } from './job';
 
-export const SUPPORT_JOBS: Job[] = [];
+export const SUPPORT_JOBS: Job[] = [
+  { name: TICKET_MAIL_JOB, isEnabled: isMailConfigured, run: sendTicketMail },
+  {
+    name: 'requeue_ticket_mail',
+    schedule: '41 * * * *',
+    isEnabled: isMailConfigured,
+    run: requeueTicketMail,
+  },
+];

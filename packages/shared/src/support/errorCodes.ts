@@ -1,1 +1,4 @@
-export const SUPPORT_ERROR_STATUS = {} as const;
+export const SUPPORT_ERROR_STATUS = {
+  attachment_too_large: 413,
+  unsupported_attachment: 415,
+} as const;

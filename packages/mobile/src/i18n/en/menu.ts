@@ -1,4 +1,7 @@
 export const menu = {
+  support: 'Support',
+  failedTickets_one: '{{count}} request not sent',
+  failedTickets_other: '{{count}} requests not sent',
   preferences: 'Preferences',
   navApp: 'Navigation app',
   navApps: {
@@ -10,6 +13,15 @@ export const menu = {
   languages: { system: 'Automatic', fr: 'Français', en: 'English' },
   appearance: 'Appearance',
   appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  application: 'App',
+  suggest: 'Suggest an improvement',
+  about: {
+    title: 'About',
+    tagline: 'Your tolls, parking and trips, right to the cent.',
+    version: 'Version {{version}}',
+    privacy: 'Privacy policy',
+    dataCredits: 'Data sources',
+  },
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:

@@ -1,14 +1,20 @@
 // Fixed-window counters in PostgreSQL, shared by all server processes.
 
 import { ApiError } from '@voiela/shared';
+import { CompiledQuery } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
 import { hashSecret } from '../auth/secrets';
 
 interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
+}
+
+/** The part of a pg Pool that rate-limiter-flexible calls. */
+interface QueryClient {
+  query: (query: { text: string; values: unknown[] }) => Promise<unknown>;
 }
 
 export interface RateLimiter {
@@ -29,7 +35,7 @@ export class RateLimitError extends ApiError {
 }
 
 export function createRateLimiter(
-  { pool }: ServerContext,
+  { pool }: { pool: QueryClient },
   limit: RateLimit
 ): RateLimiter {
   const limiter = new RateLimiterPostgres({
@@ -53,4 +59,20 @@ export function createRateLimiter(
       }
     },
   };
+}
+
+/**
+ * Counts one use on the connection of `trx`, so that it commits or rolls back
+ * with the row that it is counted for.
+ */
+export function consumeInTransaction(
+  trx: Database,
+  limit: RateLimit,
+  key: string
+): Promise<void> {
+  const pool: QueryClient = {
+    query: ({ text, values }) =>
+      trx.executeQuery(CompiledQuery.raw(text, values)),
+  };
+  return createRateLimiter({ pool }, limit).consume(key);
 }
