@@ -3,6 +3,7 @@
 import { useRecentSearchesStore } from './recentSearchesStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
+import { useSupportStore } from './supportStore';
 import { useVehiclesStore } from './vehiclesStore';
 
 interface PersistedStore {
@@ -18,4 +19,7 @@ export const DEVICE_STORES: PersistedStore[] = [
 ];
 
 /** Reset at sign-out, and when a different user signs in. */
-export const USER_STORES: PersistedStore[] = [useRecentSearchesStore];
+export const USER_STORES: PersistedStore[] = [
+  useSupportStore,
+  useRecentSearchesStore,
+];
