@@ -1,1 +1,1 @@
-export const BILLING_ERROR_STATUS = {} as const;
+export const BILLING_ERROR_STATUS = { report_too_large: 422 } as const;

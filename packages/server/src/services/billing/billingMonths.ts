@@ -10,15 +10,7 @@ export const BILLING_LOCK_NAME = 'billing';
 
 const EARLIEST_MONTH = '1900-01';
 
-/** Waits for a billing run to end, and excludes runs until the commit. */
-export async function acquireSharedBillingLock(db: Database): Promise<void> {
-  await sql`
-    select pg_advisory_xact_lock_shared(hashtext(${BILLING_LOCK_NAME}))`.execute(
-    db
-  );
-}
-
-/** Like acquireSharedBillingLock, but returns false instead of waiting. */
+/** Excludes billing runs until the commit. Returns false during a run. */
 export async function tryAcquireSharedBillingLock(
   db: Database
 ): Promise<boolean> {
@@ -44,6 +36,18 @@ export async function findLastBilledMonth(
 export async function getFirstOpenMonth(db: Database): Promise<string> {
   const lastBilledMonth = await findLastBilledMonth(db);
   return lastBilledMonth ? addMonths(lastBilledMonth, 1) : EARLIEST_MONTH;
+}
+
+/**
+ * Waits for any billing run, excludes new ones until the commit, and returns
+ * the first open month.
+ */
+export async function lockOpenMonths(db: Database): Promise<string> {
+  await sql`
+    select pg_advisory_xact_lock_shared(hashtext(${BILLING_LOCK_NAME}))`.execute(
+    db
+  );
+  return getFirstOpenMonth(db);
 }
 
 export function buildParisMonthSql(

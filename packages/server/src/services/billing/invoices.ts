@@ -1,0 +1,66 @@
+import {
+  buildCreditNoteLink,
+  buildInvoiceLink,
+  computeVatCents,
+  getInvoiceStatus,
+  toParisDate,
+  type CreditNote,
+  type Invoice,
+  type InvoiceList,
+} from '@voiela/shared';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+
+export const BALANCE_CENTS_SQL = sql<number>`
+  invoices.total_cents - invoices.paid_cents - invoices.credited_cents`;
+
+async function listCreditNotes(
+  db: Database,
+  invoiceIds: string[]
+): Promise<CreditNote[]> {
+  if (invoiceIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('creditNotes')
+    .select(['id', 'sequenceNumber', 'invoiceId', 'chargeId'])
+    .select(['issuedAt', 'totalCents'])
+    .where('invoiceId', 'in', invoiceIds)
+    .orderBy('sequenceNumber', 'desc')
+    .execute();
+  return rows.map(({ id, sequenceNumber, ...fields }) => ({
+    ...buildCreditNoteLink(id, sequenceNumber),
+    ...fields,
+  }));
+}
+
+/** Lists a subscriber's invoices and credit notes, newest first. */
+export async function listInvoices(
+  { db, getCurrentTime }: ServerContext,
+  userId: string
+): Promise<InvoiceList> {
+  const rows = await db
+    .selectFrom('invoices')
+    .innerJoin('billingRuns', 'billingRuns.month', 'invoices.periodMonth')
+    .select(['id', 'sequenceNumber', 'periodMonth', 'issuedAt', 'dueAt'])
+    .select(['totalCents', 'creditedCents'])
+    .select(BALANCE_CENTS_SQL.as('balanceCents'))
+    .where('userId', '=', userId)
+    .orderBy('periodMonth', 'desc')
+    .execute();
+
+  const today = toParisDate(getCurrentTime());
+  const items = rows.map((row): Invoice => ({
+    periodMonth: row.periodMonth,
+    issuedAt: row.issuedAt,
+    dueAt: row.dueAt,
+    totalCents: row.totalCents,
+    vatCents: computeVatCents(row.totalCents),
+    balanceCents: row.balanceCents,
+    status: getInvoiceStatus(row.balanceCents, row.dueAt, today),
+    ...buildInvoiceLink(row.id, row.sequenceNumber),
+  }));
+  const creditedIds = rows
+    .filter(row => row.creditedCents > 0)
+    .map(row => row.id);
+  return { items, creditNotes: await listCreditNotes(db, creditedIds) };
+}

@@ -1,0 +1,72 @@
+// Validates one row of the passage file.
+
+import { formatCents } from '@voiela/shared';
+import type { CopyRow } from '../../db/bulkTransaction';
+import type { CsvRow } from '../imports/csvRow';
+import { RowError } from '../imports/errors';
+import { parseInstant } from '../imports/parseDates';
+import {
+  parseEuroCents,
+  parseIdentifier,
+  parseText,
+  parseVehicleClass,
+} from '../imports/parseValues';
+
+export const PASSAGE_COLUMNS = [
+  'passage_id',
+  'tag_number',
+  'occurred_at',
+  'entry_station',
+  'exit_station',
+  'vehicle_class',
+  'amount_eur',
+] as const;
+
+const MAX_PASSAGE_CENTS = 100_000;
+const MIN_PASSAGE_YEAR = 2000;
+
+/** Keeps the letter case, since the API returns the operator's own id. */
+function parsePassageId(text: string): string {
+  parseIdentifier(text);
+  if (/[^!-~]/.test(text)) {
+    throw new RowError('contains a space or a non-ASCII character');
+  }
+  return text;
+}
+
+function parseAmountCents(text: string): number {
+  const cents = parseEuroCents(text);
+  if (cents < 0) throw new RowError('is negative; use "ops credit" to refund');
+  if (cents > MAX_PASSAGE_CENTS) {
+    throw new RowError(`is above ${formatCents(MAX_PASSAGE_CENTS, 'en')}`);
+  }
+  return cents;
+}
+
+function parsePassageTime(text: string, currentTime: Date): Date {
+  const time = parseInstant(text);
+  if (time.getTime() > currentTime.getTime()) {
+    throw new RowError('is in the future');
+  }
+  if (time.getUTCFullYear() < MIN_PASSAGE_YEAR) {
+    throw new RowError(`is before the year ${MIN_PASSAGE_YEAR}`);
+  }
+  return time;
+}
+
+/** Returns the line number, then the values of PASSAGE_COLUMNS in order. */
+export function parsePassageRow(
+  row: CsvRow<(typeof PASSAGE_COLUMNS)[number]>,
+  currentTime: Date
+): CopyRow {
+  return [
+    row.line,
+    row.parse('passage_id', parsePassageId),
+    row.parse('tag_number', parseIdentifier),
+    row.parse('occurred_at', text => parsePassageTime(text, currentTime)),
+    row.parseOptional('entry_station', parseText) ?? '',
+    row.parse('exit_station', parseText),
+    row.parse('vehicle_class', parseVehicleClass),
+    row.parse('amount_eur', parseAmountCents),
+  ];
+}
