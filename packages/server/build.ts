@@ -11,7 +11,11 @@ const externalPackages = Object.keys({
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { server: 'src/server.ts', ops: 'src/scripts/ops.ts' },
+  entryPoints: {
+    server: 'src/server.ts',
+    ops: 'src/scripts/ops.ts',
+    documentWorker: 'src/services/billing/documents/renderDocument.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

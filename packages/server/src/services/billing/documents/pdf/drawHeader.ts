@@ -18,9 +18,9 @@ import {
 } from './drawing';
 
 const LOGO_SIZE = 36;
-// Two lanes that merge into a V, in a 100-unit square.
-const LOGO_ROAD_PATH = 'M19 25H39L50 54L61 25H81L59 78H41Z';
-const LOGO_MARKINGS_PATH = 'M30.5 29L48 72M69.5 29L52 72';
+// The app icon: two lanes that merge into a V, in a 1024-unit square.
+const LOGO_ROAD_PATH = 'M226 282H372L512 622L652 282H798L592 782H432Z';
+const LOGO_MARKINGS_PATH = 'M322 330L470 690M702 330L554 690';
 const COLUMN_WIDTH = PAGE.width / 4;
 const PARTIES_TOP = 112;
 const TOTAL_BOX_HEIGHT = 54;
@@ -29,11 +29,12 @@ function drawLogo(pdf: Pdf): void {
   pdf
     .save()
     .translate(PAGE.left, PAGE.top)
-    .scale(LOGO_SIZE / 100);
-  pdf.roundedRect(0, 0, 100, 100, 22).fill(COLORS.brand);
-  pdf.path(LOGO_ROAD_PATH).fill(COLORS.onBrand);
-  pdf.path(LOGO_MARKINGS_PATH).lineWidth(2.5).dash(8, { space: 6 });
-  pdf.stroke(COLORS.brand).restore();
+    .scale(LOGO_SIZE / 1024);
+  pdf.roundedRect(0, 0, 1024, 1024, 229).fill(COLORS.brand);
+  pdf.lineWidth(32).lineJoin('round');
+  pdf.path(LOGO_ROAD_PATH).fillAndStroke(COLORS.onBrand, COLORS.onBrand);
+  pdf.lineWidth(24).lineCap('round').dash(68, { space: 68 });
+  pdf.path(LOGO_MARKINGS_PATH).stroke(COLORS.brand).restore();
 
   const left = PAGE.left + LOGO_SIZE + 10;
   applyStyle(pdf, 'title');
