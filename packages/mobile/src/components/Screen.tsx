@@ -8,7 +8,7 @@ import AppText from './AppText';
 import ScreenFrame from './ScreenFrame';
 
 interface ScreenProps {
-  title: string;
+  title: ReactNode;
   children: ReactNode;
   barActions?: ReactNode;
   footer?: ReactNode;
