@@ -15,6 +15,8 @@ interface CommonDetails {
   brand: string | null;
   openingHours: OpeningHours | null;
   maxHeightCm: number | null;
+  /** True where only customers, residents or season-ticket holders may enter. */
+  isAccessRestricted?: boolean;
 }
 
 export interface FuelPrice {

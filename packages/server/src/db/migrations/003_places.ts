@@ -55,6 +55,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index places_car_wash_index on places using gist (position)
       where kind = 'car_wash';
 
+    create table fuel_station_names (
+      station_id text collate "C" primary key,
+      name text not null,
+      brand text
+    );
+
     create table charge_point_statuses (
       point_id text collate "C" primary key,
       -- Null when the network reports that it does not know the state.

@@ -28,6 +28,7 @@ export interface PlacesTables {
     chargePointIds: Generated<string[]>;
     barrierRef: string | null;
   };
+  fuelStationNames: { stationId: string; name: string; brand: string | null };
   chargePointStatuses: {
     pointId: string;
     isAvailable: boolean | null;

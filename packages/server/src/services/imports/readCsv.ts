@@ -11,6 +11,8 @@ const PROGRESS_INTERVAL_ROWS = 10_000;
 export interface CsvLayout<Column extends string, Item> {
   requiredColumns: readonly Column[];
   optionalColumns?: readonly Column[];
+  /** Refuses the whole file, not just the row, if its last row lacks fields. */
+  refusesTruncatedFile?: boolean;
   /** Throws RowError to reject the row. Returns null to skip it silently. */
   parseRow: (row: CsvRow<Column>) => Item | null;
 }
@@ -49,6 +51,7 @@ export async function* readCsv<Column extends string, Item>(
   let headerFields: string[] = [];
   let indexByColumn: Map<string, number> | undefined;
   let rowCount = 0;
+  let incompleteLine: number | null = null;
 
   for await (const { line, fields } of readCsvRecords(
     source,
@@ -76,6 +79,7 @@ export async function* readCsv<Column extends string, Item>(
     if (isRepeatedHeader || fields.every(isBlank)) continue;
 
     rowCount += 1;
+    incompleteLine = fields.length < headerFields.length ? line : null;
     if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
       reporter.reportProgress(rowCount, 'rows read');
     }
@@ -88,6 +92,11 @@ export async function* readCsv<Column extends string, Item>(
       reporter.rejectRow(line, error.message);
     }
     if (item !== null) yield item;
+  }
+  if (layout.refusesTruncatedFile && incompleteLine !== null) {
+    throw new InputError(
+      `The file is truncated: its last row, line ${incompleteLine}, has fewer fields than the header.`
+    );
   }
   if (rowCount === 0)
     throw new InputError('The file has a header but no rows.');

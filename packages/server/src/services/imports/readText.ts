@@ -1,17 +1,24 @@
+import { TextDecoder } from 'node:util';
 import { InputError } from './errors';
 import { readBytes } from './readBytes';
 
-/** Yields the text of `source`, without a byte order mark. */
+/**
+ * Yields the text of `source`, without a byte order mark. `getEncoding` is for
+ * a format that declares its encoding in its first bytes.
+ */
 export async function* readText(
   source: string,
-  encoding = 'utf-8'
+  getEncoding: (leadingBytes: Buffer) => string = () => 'utf-8'
 ): AsyncGenerator<string, void> {
-  const decoder = new TextDecoder(encoding, { fatal: true });
+  let encoding = '';
+  let decoder: TextDecoder | undefined;
   try {
     for await (const chunk of readBytes(source)) {
+      encoding ||= getEncoding(chunk);
+      decoder ??= new TextDecoder(encoding, { fatal: true });
       yield decoder.decode(chunk, { stream: true });
     }
-    yield decoder.decode();
+    if (decoder) yield decoder.decode();
   } catch (error) {
     if (!(error instanceof TypeError)) throw error;
     const name = encoding.toUpperCase();

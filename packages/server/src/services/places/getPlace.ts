@@ -18,7 +18,7 @@ export async function getPlaceRecord(
   const { rows } = await pool.query<PlaceRecord>({
     name: 'get_place',
     text: `
-      select ${buildPlaceJsonSql()}::json as place,
+      select ${buildPlaceJsonSql('$1')}::json as place,
         source_ref as "sourceRef", barrier_ref as "barrierRef"
       from places as place where id = $2`,
     values: [getStatusCutoff(getCurrentTime()), id],

@@ -14,9 +14,10 @@ export function getStatusCutoff(now: Date): Date {
 
 /**
  * Builds the JSON text of the Place in row `place`, with the numeric
- * `extraFields`. Parameter $1 is getStatusCutoff's time.
+ * `extraFields`. `statusCutoffParameter` holds getStatusCutoff's time.
  */
 export function buildPlaceJsonSql(
+  statusCutoffParameter: string,
   extraFields: Record<string, string> = {}
 ): string {
   const extraArguments = Object.entries(extraFields)
@@ -37,21 +38,21 @@ export function buildPlaceJsonSql(
       ) end
       from charge_point_statuses
       where point_id = any(place.charge_point_ids)
-        and observed_at > $1 and is_available is not null
+        and observed_at > ${statusCutoffParameter} and is_available is not null
     ) end,
     '}'
   )`;
 }
 
 /**
- * Builds the condition on table `places` whose parameters $2 to $5 are
+ * Builds the condition on table `places` whose parameters $1 to $4 are
  * getFilterValues. `kind` is a literal, which selects its partial index.
  */
 export function buildFilterSql(kind: PlaceKind): string {
   return `kind = '${kind}' and not is_duplicate
-    and ($2::text is null or (offers -> $2::text)::float8 >= $3::float8)
-    and (tag_compatible or not $4::boolean)
-    and (max_height_cm is null or max_height_cm >= $5::integer)`;
+    and ($1::text is null or (offers -> $1::text)::float8 >= $2::float8)
+    and (tag_compatible or not $3::boolean)
+    and (max_height_cm is null or max_height_cm >= $4::integer)`;
 }
 
 export function getFilterValues(

@@ -10,19 +10,19 @@ import {
 // The bounding box ends the index scan where few places match. The radius is
 // applied outside the nearest-first scan, which then needs no sort.
 function buildSearchSql(kind: PlaceKind, isCheapestFirst: boolean): string {
-  const center = '(select to_sphere_point($6, $7))';
+  const center = '(select to_sphere_point($5, $6))';
   const candidates = `
     select places.*, position <-> ${center} as chord from places
     where ${buildFilterSql(kind)}
-      and position <@ (select cube_enlarge(to_sphere_point($6, $7), $8, 3))`;
+      and position <@ (select cube_enlarge(to_sphere_point($5, $6), $7, 3))`;
   const rankedCandidates = isCheapestFirst
-    ? `${candidates} and chord_to_distance_m(position <-> ${center}) <= $8
-       order by (offers -> $2::text)::integer, chord`
+    ? `${candidates} and chord_to_distance_m(position <-> ${center}) <= $7
+       order by (offers -> $1::text)::integer, chord`
     : `${candidates} order by chord`;
   return `
-    select ${buildPlaceJsonSql({ distanceM: 'chord_to_distance_m(chord)::integer' })} as json
-    from (${rankedCandidates} limit $9) as place
-    where chord_to_distance_m(chord) <= $8`;
+    select ${buildPlaceJsonSql('$9', { distanceM: 'chord_to_distance_m(chord)::integer' })} as json
+    from (${rankedCandidates} limit (select $8::integer)) as place
+    where chord_to_distance_m(chord) <= $7`;
 }
 
 /**
@@ -39,12 +39,12 @@ export async function searchPlacesAsJson(
     name: `search_${kind}_by_${isCheapestFirst ? 'price' : 'distance'}`,
     text: buildSearchSql(kind, isCheapestFirst),
     values: [
-      getStatusCutoff(getCurrentTime()),
       ...getFilterValues(kind, query),
       lat,
       lng,
       radius,
       limit + 1,
+      getStatusCutoff(getCurrentTime()),
     ],
   });
   const items = rows.slice(0, limit).map(row => row.json);

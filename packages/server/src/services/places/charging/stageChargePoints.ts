@@ -1,0 +1,86 @@
+// Turns charge points in any order into staged places. PostgreSQL removes the
+// repeated ids and sorts, so memory does not grow with the file.
+
+import { sql } from 'kysely';
+import type { CopyRow } from '../../../db/bulkTransaction';
+import type { Database } from '../../../db/database';
+import type { Counts, Reporter } from '../../imports/reporter';
+import type { PlaceStaging } from '../pipeline/importPlaces';
+import type { PlaceInput } from '../pipeline/placeInput';
+import { buildChargingPlace } from './buildChargingPlace';
+import type { ChargePoint } from './chargePoint';
+import { groupIntoSpots } from './groupIntoSpots';
+
+const BATCH_SIZE = 1_000;
+
+/** A network's own OCPI data is fresher than its entry in the national file. */
+const PRECEDENCE_BY_FORMAT = { irve: 0, ocpi: 1 };
+
+async function* buildPointRows(
+  points: AsyncIterable<ChargePoint>
+): AsyncGenerator<CopyRow> {
+  for await (const point of points) {
+    const { source, networkKey, lat, lng, id, revision } = point;
+    yield [source, networkKey, lat, lng, id, revision, JSON.stringify(point)];
+  }
+}
+
+// Ties are broken by content, so the result does not depend on the row order.
+async function* readSortedPoints(db: Database): AsyncGenerator<ChargePoint> {
+  await sql`
+    analyze staged_points (source, id);
+    delete from staged_points where ctid = any(array(
+      select unnest((array_agg(ctid order by revision desc, point))[2:])
+      from staged_points
+      where (source, id) in (
+        select source, id from staged_points
+        group by source, id having count(*) > 1
+      )
+      group by source, id
+    ));
+    declare sorted_points no scroll cursor for
+      select point::json from staged_points as staged
+      order by source, network_key, lat, lng, id, staged.point`.execute(db);
+  for (;;) {
+    const { rows } = await sql<{ point: ChargePoint }>`
+      fetch ${sql.lit(BATCH_SIZE)} from sorted_points`.execute(
+      db.withoutPlugins()
+    );
+    if (rows.length === 0) break;
+    for (const row of rows) yield row.point;
+  }
+  await sql`close sorted_points`.execute(db);
+}
+
+/** Leaves each point's JSON in the temporary table `staged_points`. */
+export async function stageChargePoints(
+  { db, copyRows, stagePlaces }: PlaceStaging,
+  points: AsyncIterable<ChargePoint>,
+  format: keyof typeof PRECEDENCE_BY_FORMAT,
+  reporter: Reporter
+): Promise<Counts> {
+  await sql`
+    create temp table staged_points (
+      source text collate "C", network_key text collate "C", lat float8,
+      lng float8, id text collate "C", revision text collate "C",
+      point text collate "C"
+    ) on commit drop`.execute(db);
+  const rowCount = await copyRows('staged_points', buildPointRows(points));
+
+  // One connection cannot fetch during a COPY, so places are staged in batches.
+  const batch: PlaceInput[] = [];
+  let pointCount = 0;
+  for await (const spot of groupIntoSpots(readSortedPoints(db))) {
+    pointCount += spot.points.length;
+    batch.push(buildChargingPlace(spot, PRECEDENCE_BY_FORMAT[format]));
+    if (batch.length === BATCH_SIZE) {
+      await stagePlaces(batch.splice(0));
+      reporter.reportProgress(pointCount, 'charge points grouped');
+    }
+  }
+  await stagePlaces(batch);
+  return {
+    'charge points': pointCount,
+    'repeated points': rowCount - pointCount,
+  };
+}

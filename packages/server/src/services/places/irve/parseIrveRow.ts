@@ -1,0 +1,128 @@
+// Reads a row of the static IRVE file (etalab/schema-irve), which is one point.
+
+import type { Connector, Coordinates } from '@voiela/shared';
+import type { CsvRow } from '../../imports/csvRow';
+import { RowError } from '../../imports/errors';
+import { parseDate } from '../../imports/parseDates';
+import {
+  normalizeChargePointId,
+  normalizePowerKw,
+  type ChargePoint,
+} from '../charging/chargePoint';
+import { toNumber } from '../parsing/looseValues';
+import { parseHeightCm } from '../parsing/parseHeightCm';
+import { parseOsmOpeningHours } from '../parsing/parseOsmOpeningHours';
+import { parseOrNull } from '../parsing/parseRecords';
+import { parseFrenchFeedPosition } from '../parsing/position';
+import { buildNameKey, cleanText, parseFlag } from '../parsing/text';
+
+const CONNECTOR_COLUMNS = [
+  ['type2', 'prise_type_2'],
+  ['ccs', 'prise_type_combo_ccs'],
+  ['chademo', 'prise_type_chademo'],
+  ['domestic', 'prise_type_ef'],
+  ['other', 'prise_type_autre'],
+] as const;
+
+export const REQUIRED_COLUMNS = [
+  'id_pdc_itinerance',
+  'coordonneesXY',
+  'puissance_nominale',
+] as const;
+export const OPTIONAL_COLUMNS = [
+  'nom_enseigne',
+  'nom_operateur',
+  'nom_amenageur',
+  'nom_station',
+  'adresse_station',
+  ...CONNECTOR_COLUMNS.map(([, column]) => column),
+  'gratuit',
+  'tarification',
+  'condition_acces',
+  'horaires',
+  'restriction_gabarit',
+  'date_maj',
+  'last_modified',
+] as const;
+
+const MAX_DOMESTIC_POWER_KW = 3.7;
+const MAX_AC_POWER_KW = 43;
+const MAX_PRICE_TEXT_LENGTH = 500;
+const PRICE_PLACEHOLDER_PATTERN =
+  /^(payante?|inconnue?|non (communiqu|renseign|concern)\S*|n\/?[ac]|null|true|false|oui|non|[-0.,/ €]+)$/i;
+
+type IrveRow = CsvRow<
+  (typeof REQUIRED_COLUMNS | typeof OPTIONAL_COLUMNS)[number]
+>;
+
+function parseCoordinates(text: string): Coordinates {
+  const values = text.replace(/[[\]"]/g, '').split(',');
+  if (values.length !== 2) throw new RowError('is not [longitude, latitude]');
+  return parseFrenchFeedPosition(toNumber(values[1]), toNumber(values[0]));
+}
+
+/**
+ * The file gives one power per point, that of its strongest connector. A
+ * domestic socket, or an AC socket beside a DC cable, cannot deliver it.
+ */
+function getPowerLimitKw(
+  connector: Connector,
+  connectors: Connector[]
+): number {
+  if (connector === 'domestic') return MAX_DOMESTIC_POWER_KW;
+  const hasDcCable =
+    connectors.includes('ccs') || connectors.includes('chademo');
+  return connector === 'type2' && hasDcCable ? MAX_AC_POWER_KW : Infinity;
+}
+
+function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
+  const powerKw = normalizePowerKw(
+    toNumber(row.getText('puissance_nominale').replace(/\s|k?W$/gi, ''))
+  );
+  const connectors = CONNECTOR_COLUMNS.filter(([, column]) =>
+    parseFlag(row.getText(column))
+  ).map(([connector]) => connector);
+  if (connectors.length === 0) return [{ connector: 'other', powerKw }];
+  return connectors.map(connector => ({
+    connector,
+    powerKw:
+      powerKw && Math.min(powerKw, getPowerLimitKw(connector, connectors)),
+  }));
+}
+
+/** The consolidated file's last_modified orders rows of one date_maj. */
+function parseRevision(row: IrveRow): string {
+  const date = parseOrNull(row.getText('date_maj'), parseDate) ?? '';
+  return `${date} ${row.getText('last_modified')}`;
+}
+
+export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
+  const { lat, lng } = row.parse('coordonneesXY', parseCoordinates);
+  const brand = cleanText(
+    row.getText('nom_enseigne') ||
+      row.getText('nom_operateur') ||
+      row.getText('nom_amenageur')
+  );
+  const priceText = cleanText(
+    row.getText('tarification'),
+    MAX_PRICE_TEXT_LENGTH
+  );
+  return {
+    source,
+    networkKey: buildNameKey(brand),
+    id: normalizeChargePointId(row.getText('id_pdc_itinerance')),
+    revision: parseRevision(row),
+    lat,
+    lng,
+    siteName: cleanText(row.getText('nom_station')),
+    address: cleanText(row.getText('adresse_station')),
+    brand,
+    openingHours: parseOsmOpeningHours(row.getText('horaires')),
+    maxHeightCm: parseHeightCm(row.getText('restriction_gabarit')),
+    isAccessRestricted: /r\S{1,2}serv/i.test(row.getText('condition_acces')),
+    outlets: parseOutlets(row),
+    isFree: parseFlag(row.getText('gratuit')) === true,
+    priceText: PRICE_PLACEHOLDER_PATTERN.test(priceText) ? '' : priceText,
+    tariffs: [],
+  };
+}

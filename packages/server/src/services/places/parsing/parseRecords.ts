@@ -1,0 +1,39 @@
+import { RowError } from '../../imports/errors';
+import type { Reporter } from '../../imports/reporter';
+
+/** A record of a file, with its line number or a label such as "item 3". */
+export interface LocatedRecord<Value> {
+  location: number | string;
+  value: Value;
+}
+
+/** Yields the items of each record, and reports those that throw RowError. */
+export async function* parseRecords<Value, Item>(
+  records: AsyncIterable<LocatedRecord<Value>>,
+  reporter: Reporter,
+  parseRecord: (value: Value) => Item[]
+): AsyncGenerator<Item> {
+  let recordCount = 0;
+  for await (const { location, value } of records) {
+    reporter.reportProgress(++recordCount, 'records read');
+    try {
+      yield* parseRecord(value);
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      reporter.rejectRow(location, error.message);
+    }
+  }
+}
+
+/** Returns null where `parser` rejects `text`, for a field that may be ignored. */
+export function parseOrNull<Value>(
+  text: string | undefined,
+  parser: (text: string) => Value
+): Value | null {
+  try {
+    return text ? parser(text) : null;
+  } catch (error) {
+    if (error instanceof RowError) return null;
+    throw error;
+  }
+}
