@@ -11,6 +11,8 @@ const PROGRESS_INTERVAL_ROWS = 10_000;
 export interface CsvLayout<Column extends string, Item> {
   requiredColumns: readonly Column[];
   optionalColumns?: readonly Column[];
+  /** Accepts a file that has a header but no rows. */
+  isEmptyAllowed?: boolean;
   /** Refuses the whole file, not just the row, if its last row lacks fields. */
   refusesTruncatedFile?: boolean;
   /** Throws RowError to reject the row. Returns null to skip it silently. */
@@ -98,6 +100,6 @@ export async function* readCsv<Column extends string, Item>(
       `The file is truncated: its last row, line ${incompleteLine}, has fewer fields than the header.`
     );
   }
-  if (rowCount === 0)
+  if (rowCount === 0 && !isEmptyAllowed)
     throw new InputError('The file has a header but no rows.');
 }
