@@ -1,0 +1,97 @@
+// The Google map. Its SDK applies mapPadding to camera moves, to the reported
+// region and to the Google logo, which must stay visible.
+
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import type { MapViewProps } from '../../context/deviceViews';
+import GoogleMapLine from './GoogleMapLine';
+import GoogleMapMarker from './GoogleMapMarker';
+import { MAP_STYLES } from './mapStyles';
+import { toBounds, toRegion } from './regions';
+
+/** Android's SDK throws when it fits bounds into an empty area. */
+const MIN_VISIBLE_HEIGHT = 48;
+
+export default function GoogleMapView({
+  ref,
+  initialBounds,
+  padding,
+  colorScheme,
+  markers,
+  lines = [],
+  onMarkerPress,
+  onBoundsChange,
+}: MapViewProps) {
+  const [map, setMap] = useState<MapView | null>(null);
+  const [height, setHeight] = useState(0);
+  const [isMapCreated, setIsMapCreated] = useState(false);
+  const isReady = isMapCreated && height > 0;
+  const maxBottomPadding = Math.max(
+    0,
+    height - padding.top - MIN_VISIBLE_HEIGHT
+  );
+
+  // A move is state, so that it waits for the map and follows a padding change
+  // of the same render. Android fits initialRegion before it applies the padding.
+  const [cameraMove, setCameraMove] = useState({
+    bounds: initialBounds,
+    durationMs: 0,
+  });
+  useImperativeHandle(
+    ref,
+    () => ({ fitBounds: bounds => setCameraMove({ bounds, durationMs: 350 }) }),
+    []
+  );
+  useEffect(() => {
+    if (isReady)
+      map?.animateToRegion(toRegion(cameraMove.bounds), cameraMove.durationMs);
+  }, [map, isReady, cameraMove]);
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      <MapView
+        ref={setMap}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        initialRegion={toRegion(initialBounds)}
+        mapPadding={{
+          top: padding.top,
+          bottom: Math.min(padding.bottom, maxBottomPadding),
+          left: 0,
+          right: 0,
+        }}
+        // `padding` already includes the safe area.
+        paddingAdjustmentBehavior="never"
+        // Android reads this only at creation, so customMapStyle sets the theme.
+        userInterfaceStyle="light"
+        customMapStyle={MAP_STYLES[colorScheme]}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        showsIndoors={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsMapCreated(true)}
+        onRegionChangeComplete={(region, { isGesture = false }) =>
+          onBoundsChange?.(toBounds(region), isGesture)
+        }
+      >
+        {isReady &&
+          lines.map((line, index) => (
+            <GoogleMapLine key={line.id} line={line} zIndex={index} />
+          ))}
+        {isReady &&
+          markers.map(marker => (
+            <GoogleMapMarker
+              key={`${marker.id}:${marker.contentKey}:${colorScheme}`}
+              marker={marker}
+              onPress={onMarkerPress}
+            />
+          ))}
+      </MapView>
+    </View>
+  );
+}
