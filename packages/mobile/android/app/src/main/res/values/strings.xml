@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Voiela</string>
+    <string name="app_name" translatable="false">Voielà</string>
 </resources>

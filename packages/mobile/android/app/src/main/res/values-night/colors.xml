@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#1C1C1E</color>
+    <color name="action">#6CB4FF</color>
+</resources>
