@@ -5,6 +5,7 @@ import { loadAccountsDemo, lockDemoAccount } from './accounts';
 import { loadBillingDemo } from './billing/loadBillingDemo';
 import { loadGeocodingDemo } from './geocoding/loadGeocodingDemo';
 import { loadPlacesDemo } from './places/loadPlacesDemo';
+import { refreshPlacesDemo } from './places/refreshPlacesDemo';
 import { loadReservationsDemo } from './reservations/loadReservationsDemo';
 import { loadTripsDemo } from './trips/loadTripsDemo';
 
@@ -47,4 +48,5 @@ export async function loadDemoData(context: ServerContext): Promise<void> {
     await pool.query('insert into demo_steps values ($1)', [name]);
   }
   await lockDemoAccount(context);
+  await refreshPlacesDemo(context);
 }

@@ -41,9 +41,9 @@ function parseStatusRow(row: StatusRow, now: Date): CopyRow {
   return [id, parseAvailability(row), observedAt];
 }
 
-async function countStatusesOfKnownPoints(db: Database): Promise<number> {
+async function countKnownPoints(db: Database): Promise<number> {
   const { rows } = await sql<{ count: number }>`
-    select count(*) from staged_statuses where point_id in (
+    select count(distinct point_id) from staged_statuses where point_id in (
       select unnest(charge_point_ids) from places where kind = 'ev'
     )`.execute(db);
   return rows[0]?.count ?? 0;
@@ -78,7 +78,7 @@ export function importIrveStatus(
     await sql`analyze staged_statuses (point_id)`.execute(db);
     return {
       statuses: statusCount,
-      'for known points': await countStatusesOfKnownPoints(db),
+      'known points': await countKnownPoints(db),
       'points updated': await saveStatuses(db, sql`table staged_statuses`),
     };
   });

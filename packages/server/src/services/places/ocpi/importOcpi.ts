@@ -40,7 +40,7 @@ export async function importOcpi(
   const counts = {
     locations: 0,
     'locations without a public point': 0,
-    tariffs: tariffIndex.size,
+    'tariff ids': tariffIndex.size,
   };
 
   function parseItem(location: JsonObject) {

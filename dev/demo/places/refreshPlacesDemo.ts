@@ -1,0 +1,29 @@
+// Renews the demo data that expires: charger statuses and fuel prices.
+
+import type { ServerContext } from '@voiela/server/src/context';
+import { buildSourceKey } from '@voiela/server/src/services/places/pipeline/importPlaces';
+import { DAY_MS } from '@voiela/shared';
+import { runImport } from '../runCommand';
+import { DEMO_SOURCE, loadFuelDemo } from './loadPlacesDemo';
+import { loadTowns } from './sites';
+import { buildStatusFile } from './statusFile';
+
+const FUEL_REFRESH_AGE_MS = 3 * DAY_MS;
+
+async function refreshFuelPrices(context: ServerContext): Promise<void> {
+  const { rows } = await context.pool.query<{ isDue: boolean | null }>(
+    `select max((details #>> '{fuelPrices,0,updatedAt}')::timestamptz) < $2 as "isDue"
+     from places where source = $1`,
+    [
+      buildSourceKey('fuel', DEMO_SOURCE),
+      new Date(context.getCurrentTime().getTime() - FUEL_REFRESH_AGE_MS),
+    ]
+  );
+  if (rows[0]?.isDue) await loadFuelDemo(context, await loadTowns());
+}
+
+/** Runs at each start. */
+export async function refreshPlacesDemo(context: ServerContext): Promise<void> {
+  await runImport(context, 'ev-status', await buildStatusFile(context));
+  await refreshFuelPrices(context);
+}
