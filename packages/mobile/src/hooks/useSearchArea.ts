@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import {
   DEFAULT_SEARCH_RADIUS_M,
@@ -12,6 +13,7 @@ import {
   getBoundsRadiusM,
 } from '../helpers/mapBounds';
 import type { SearchArea } from '../helpers/placeSearch';
+import { useSessionStore } from '../stores/sessionStore';
 import { usePosition } from './usePosition';
 
 /** Where Map search looks: near the user at first, then a destination or the map's view. */
@@ -23,7 +25,7 @@ export function useSearchArea() {
   const [hasUserMovedMap, setHasUserMovedMap] = useState(false);
 
   /** Also discards a pending position, which must not replace the user's choice. */
-  function changeArea(newArea: SearchArea): void {
+  function changeArea(newArea: SearchArea | undefined): void {
     positionRequest.reset();
     setArea(newArea);
     setHasUserMovedMap(false);
@@ -43,7 +45,20 @@ export function useSearchArea() {
   }
 
   const startFirstSearch = useEffectEvent(() => searchNearUser());
-  useEffect(() => startFirstSearch(), []);
+  const needsFirstSearch = useIsFocused() && !area && positionRequest.isIdle;
+  useEffect(() => {
+    if (needsFirstSearch) startFirstSearch();
+  }, [needsFirstSearch]);
+
+  // A searched address is personal, so it goes when its user signs out.
+  const clearArea = useEffectEvent(() => changeArea(undefined));
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ user }, { user: previousUser }) => {
+        if (previousUser && previousUser.id !== user?.id) clearArea();
+      }),
+    []
+  );
 
   const positionStatus = positionRequest.data?.status;
   return {
