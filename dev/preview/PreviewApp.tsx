@@ -2,7 +2,6 @@
 
 import App from '@voiela/mobile/src/App';
 import { browserDevice } from './device/browserDevice';
-import './textInputPolyfill';
 
 export default function PreviewApp() {
   return <App device={browserDevice} apiUrl={`${location.origin}/api`} />;

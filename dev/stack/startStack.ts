@@ -49,7 +49,7 @@ export async function startStack({
     isBuilt: isPreviewBuilt,
     controlRouters: [
       createControlRouter(context, inbox),
-      createBasemapRouter(),
+      createBasemapRouter(context),
     ],
   });
 

@@ -21,6 +21,7 @@ import {
 } from 'react';
 import BrowserMarker from './BrowserMarker';
 import { createMapStyle } from './createMapStyle';
+import { drawBlockPattern } from './drawBlockPattern';
 import './map.css';
 
 type Padding = MapViewProps['padding'];
@@ -92,6 +93,11 @@ export default function BrowserMapView({
     mapRef.current = newMap;
     newMap.touchZoomRotate.disableRotation();
     newMap.keyboard.disableRotation();
+    // The style's only image is the block pattern, whose id is its colour.
+    newMap.setMissingStyleImageResolver(color => {
+      if (!newMap.hasImage(color))
+        newMap.addImage(color, drawBlockPattern(color));
+    });
 
     // A wheel zoom's moveend event has no originalEvent.
     let isWheelZoom = false;

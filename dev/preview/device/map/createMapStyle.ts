@@ -11,25 +11,23 @@ import type { MapLine } from '@voiela/mobile/src/context/deviceViews';
 const PALETTES = {
   light: {
     sea: '#C5DCEE',
-    land: '#E9F0E1',
-    builtUp: '#F6F2EC',
+    land: '#F3F6EC',
+    builtUp: '#E7E4DD',
     border: '#B4AEBB',
     road: '#FFFFFF',
     motorway: '#FBE3A8',
     casing: '#D9D3C5',
     label: '#55565C',
-    minorLabel: '#7B7C82',
   },
   dark: {
-    sea: '#121C28',
-    land: '#212A28',
-    builtUp: '#303236',
+    sea: '#16212E',
+    land: '#2F3636',
+    builtUp: '#25272B',
     border: '#62626E',
     road: '#474A50',
     motorway: '#66624F',
     casing: '#1D2022',
     label: '#C9CAD0',
-    minorLabel: '#94969D',
   },
 };
 
@@ -80,7 +78,6 @@ function createRoadLayers(
 }
 
 function createLabelLayer(palette: Palette): LayerSpecification {
-  // The population threshold halves, and a little more, with each zoom level.
   const minPopulation: ExpressionSpecification = [
     '/',
     4_000_000,
@@ -100,14 +97,9 @@ function createLabelLayer(palette: Palette): LayerSpecification {
       'symbol-sort-key': ['-', POPULATION],
     },
     paint: {
-      'text-color': [
-        'step',
-        POPULATION,
-        palette.minorLabel,
-        100_000,
-        palette.label,
-      ],
-      'text-halo-color': palette.builtUp,
+      'text-color': palette.label,
+      'text-opacity': ['step', POPULATION, 0.8, 100_000, 1],
+      'text-halo-color': palette.land,
       'text-halo-width': 1,
     },
   };
@@ -175,6 +167,14 @@ export function createMapStyle(
             getBuiltUpRadius(MAX_STYLE_ZOOM),
           ],
         },
+      },
+      {
+        // In the land's colour, the pattern shows on built-up areas only.
+        id: 'city-blocks',
+        type: 'fill',
+        source: 'land',
+        minzoom: 10.5,
+        paint: { 'fill-pattern': palette.land, 'fill-antialias': false },
       },
       {
         id: 'borders',

@@ -2,7 +2,6 @@
 
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
@@ -17,13 +16,10 @@ interface SearchFieldProps extends TextInputProps {
   value: string;
   /** Also called with '' by the clear button. */
   onChangeText: (text: string) => void;
-  /** Replaces TextInput, e.g. with BottomSheetTextInput inside a sheet. */
-  inputComponent?: ComponentType<TextInputProps>;
 }
 
 export default function SearchField({
   label,
-  inputComponent: Input = TextInput,
   ...inputProps
 }: SearchFieldProps) {
   const { t } = useTranslation();
@@ -32,7 +28,7 @@ export default function SearchField({
   return (
     <View style={[styles.box, { backgroundColor: colors.inset }]}>
       <Icon icon={Search} color="secondary" size={20} />
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,6 +1,5 @@
 // The address search field of a MapSheet.
 
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DestinationSearch } from '../../hooks/useDestinationSearch';
@@ -36,7 +35,6 @@ export default function DestinationField({
       <View style={styles.field}>
         <SearchField
           autoFocus
-          inputComponent={BottomSheetTextInput}
           label={label}
           maxLength={MAX_TEXT_LENGTH}
           value={search.text}

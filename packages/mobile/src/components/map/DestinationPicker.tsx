@@ -5,6 +5,7 @@ import type { Coordinates, GeocodeResult } from '@voiela/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDestinationSearch } from '../../hooks/useDestinationSearch';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { spacing } from '../../theme/theme';
 import DestinationField from './DestinationField';
 import DestinationResults from './DestinationResults';
@@ -28,11 +29,14 @@ export default function DestinationPicker({
   children,
 }: DestinationPickerProps) {
   const search = useDestinationSearch({ near, onSelect });
+  // Android draws edge to edge, so the keyboard covers the sheet as on iOS.
+  const keyboardHeight = useKeyboardHeight();
+
   return (
     <>
       <DestinationField search={search} label={label} onCancel={onCancel} />
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.content}>
+        <View style={[styles.content, { marginBottom: keyboardHeight }]}>
           {!search.hasQuery && children}
           <View>
             <DestinationResults search={search} />

@@ -33,8 +33,6 @@ export default function MapSheet({
     if (newStop && newStop !== stop) onStopChange(newStop);
   }
 
-  // Android draws edge to edge and does not resize for the keyboard. With the
-  // default android_keyboardInputMode, the sheet pads its content as on iOS.
   return (
     <BottomSheet
       // Otherwise VoiceOver reads the whole sheet as a single element.
@@ -45,8 +43,6 @@ export default function MapSheet({
       snapPoints={SNAP_POINTS}
       animateOnMount={false}
       enableDynamicSizing={false}
-      enableBlurKeyboardOnGesture
-      keyboardBehavior="extend"
       backgroundComponent={MapSheetBackground}
       handleComponent={MapSheetHandle}
       onChange={handleChange}

@@ -1,6 +1,6 @@
 // The top of the map's sheet: the destination, the list toggle and the categories.
 
-import { PLACE_KINDS, type PlaceKind } from '@voiela/shared';
+import type { PlaceKind } from '@voiela/shared';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
@@ -10,12 +10,10 @@ import { useTheme } from '../../context/ThemeContext';
 import type { MapSearch } from '../../hooks/useMapSearch';
 import { radii, spacing } from '../../theme/theme';
 import AppText from '../AppText';
-import Chip from '../Chip';
-import ChipRow from '../ChipRow';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
-import { ICON_BY_PLACE_KIND } from '../places/placeIcons';
 import Touchable from '../Touchable';
+import CategoryChips from './CategoryChips';
 
 interface SearchHeaderProps {
   search: MapSearch;
@@ -26,7 +24,7 @@ interface SearchHeaderProps {
 }
 
 export default function SearchHeader({
-  search: { area, kind: selectedKind, isOnline },
+  search: { area, kind, isOnline },
   isListShown,
   onDestinationPress,
   onListToggle,
@@ -60,17 +58,7 @@ export default function SearchHeader({
           onPress={onListToggle}
         />
       </View>
-      <ChipRow>
-        {PLACE_KINDS.map(kind => (
-          <Chip
-            key={kind}
-            icon={ICON_BY_PLACE_KIND[kind]}
-            label={t(`places.categories.${kind}`)}
-            isSelected={kind === selectedKind}
-            onPress={() => onKindChange(kind)}
-          />
-        ))}
-      </ChipRow>
+      <CategoryChips selectedKind={kind} onKindChange={onKindChange} />
     </View>
   );
 }
