@@ -18,6 +18,8 @@ interface ListRowProps {
   value?: string;
   /** An emphasised figure on the right. */
   amount?: string;
+  /** Strikes through an amount that does not count. */
+  isAmountStruck?: boolean;
   /** Rendered under the subtitle, such as a StatusLabel. */
   children?: ReactNode;
   isDestructive?: boolean;
@@ -30,6 +32,7 @@ export default function ListRow({
   icon,
   value,
   amount,
+  isAmountStruck = false,
   children,
   isDestructive = false,
   onPress,
@@ -56,7 +59,12 @@ export default function ListRow({
         </AppText>
       )}
       {!!amount && (
-        <AppText variant="strong" isNumeric style={styles.value}>
+        <AppText
+          variant="strong"
+          color={isAmountStruck ? 'secondary' : 'text'}
+          isNumeric
+          style={[styles.value, isAmountStruck && styles.struck]}
+        >
           {amount}
         </AppText>
       )}
@@ -85,4 +93,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 2 },
   value: { maxWidth: '55%', textAlign: 'right' },
+  struck: { textDecorationLine: 'line-through' },
 });
