@@ -79,18 +79,16 @@ export default function GoogleMapView({
           onBoundsChange?.(toBounds(region), isGesture)
         }
       >
-        {isReady &&
-          lines.map((line, index) => (
-            <GoogleMapLine key={line.id} line={line} zIndex={index} />
-          ))}
-        {isReady &&
-          markers.map(marker => (
-            <GoogleMapMarker
-              key={`${marker.id}:${marker.contentKey}:${colorScheme}`}
-              marker={marker}
-              onPress={onMarkerPress}
-            />
-          ))}
+        {lines.map((line, index) => (
+          <GoogleMapLine key={line.id} line={line} zIndex={index} />
+        ))}
+        {markers.map(marker => (
+          <GoogleMapMarker
+            key={`${marker.id}:${marker.contentKey}:${colorScheme}`}
+            marker={marker}
+            onPress={onMarkerPress}
+          />
+        ))}
       </MapView>
     </View>
   );
