@@ -1,1 +1,5 @@
 export * from './errorCodes';
+export * from './pricing';
+export * from './rules';
+export * from './schemas';
+export * from './types';

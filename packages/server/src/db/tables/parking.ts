@@ -1,1 +1,42 @@
-export type ParkingTables = Record<never, never>;
+import type {
+  BarrierDirection,
+  BarrierFailureReason,
+  CarParkSnapshot,
+  ParkingSessionState,
+} from '@voiela/shared';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export interface ParkingTables {
+  parkingSessions: {
+    id: string;
+    sequenceNumber: GeneratedAlways<number>;
+    userId: string;
+    tagId: string;
+    tagNumber: string;
+    plate: string;
+    carParkId: string;
+    carPark: CarParkSnapshot;
+    barrierRef: string;
+    state: ParkingSessionState;
+    failedStep: BarrierDirection | null;
+    failureReason: BarrierFailureReason | null;
+    isUnsettled: GeneratedAlways<boolean>;
+    requestedAt: Date;
+    startedAt: Date;
+    endedAt: Date | null;
+    amountCents: number | null;
+    commandId: string | null;
+    commandExpiresAt: Date;
+    wasReportedAbsent: Generated<boolean>;
+    nextCheckAt: Date | null;
+    revision: Generated<number>;
+  };
+  barrierPresses: {
+    sessionId: string;
+    direction: BarrierDirection;
+    id: string;
+    receivedAt: Date;
+    commandId: string | null;
+    outcome: 'opened' | BarrierFailureReason | null;
+  };
+}
