@@ -30,6 +30,17 @@ export function createBarrierControlRouter(
 ): Router {
   const router = Router();
 
+  router.get('/gates', async (_request, response) => {
+    const gates = await db
+      .selectFrom('places')
+      .select(['id', 'name', 'lat', 'lng'])
+      .where('kind', '=', 'car_park')
+      .where('barrierRef', 'is not', null)
+      .orderBy('name')
+      .execute();
+    response.json(gates);
+  });
+
   router.get('/users/:id/barrier-mode', async (request, response) => {
     const [tag] = await listTags(db, request.params.id);
     const mode = tag && simulator.modeByTagNumber.get(tag.number);

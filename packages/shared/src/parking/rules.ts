@@ -1,4 +1,4 @@
-import type { SubscriptionStatus, TagStatus } from '../accounts';
+import type { SubscriptionStatus, Tag, TagStatus } from '../accounts';
 import type { CarParkPlace } from '../places';
 import type { PARKING_ERROR_STATUS } from './errorCodes';
 import type { CarParkSnapshot, ParkingSession } from './types';
@@ -6,6 +6,9 @@ import type { CarParkSnapshot, ParkingSession } from './types';
 export const MAX_ENTRY_DISTANCE_M = 300;
 /** An older press opens no barrier, because another car may be there. */
 export const MAX_PRESS_AGE_SECONDS = 120;
+
+/** Lower than the revision of any session that the server has stored. */
+export const UNCONFIRMED_REVISION = 0;
 
 export type EntryRefusal = keyof typeof PARKING_ERROR_STATUS;
 
@@ -53,4 +56,26 @@ export function toCarParkSnapshot({
   details: { tariffSteps, maxHeightCm, intercomPhone },
 }: Omit<CarParkPlace, 'id' | 'kind' | 'tagCompatible'>): CarParkSnapshot {
   return { name, address, lat, lng, tariffSteps, maxHeightCm, intercomPhone };
+}
+
+/** Builds the session that a press of Enter requests. */
+export function buildUnconfirmedSession(
+  { id, tag, carPark }: { id: string; tag: Tag; carPark: CarParkPlace },
+  startedAt: string
+): ParkingSession {
+  return {
+    id,
+    tagId: tag.id,
+    tagNumber: tag.number,
+    plate: tag.plate,
+    carParkId: carPark.id,
+    carPark: toCarParkSnapshot(carPark),
+    state: 'starting',
+    failedStep: null,
+    failureReason: null,
+    startedAt,
+    endedAt: null,
+    amountCents: null,
+    revision: UNCONFIRMED_REVISION,
+  };
 }

@@ -1,0 +1,59 @@
+// A session that has not closed: its timer, its terms and the Exit button.
+
+import { isStayRunning } from '@voiela/shared';
+import { useTranslation } from 'react-i18next';
+import { getParkingPhase } from '../../helpers/parkingDisplay';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useParkingExit } from '../../hooks/useParkingExit';
+import { useSessionPolling } from '../../hooks/useParkingSync';
+import { useSessionStatus } from '../../hooks/useSession';
+import type { TrackedSession } from '../../stores/parkingStore';
+import Button from '../Button';
+import ErrorBanner from '../ErrorBanner';
+import Screen from '../Screen';
+import CarParkTerms from './CarParkTerms';
+import IntercomButton from './IntercomButton';
+import SessionBanner from './SessionBanner';
+import StayMeterCard from './StayMeterCard';
+
+interface OpenSessionProps {
+  tracked: TrackedSession;
+}
+
+export default function OpenSession({ tracked }: OpenSessionProps) {
+  const { t } = useTranslation();
+  const { session } = tracked;
+  const exit = useParkingExit(session);
+  const isSignedIn = useSessionStatus() === 'signed_in';
+  const isConnected = useIsOnline() && isSignedIn;
+  useSessionPolling();
+
+  const phase =
+    exit.isSending && isConnected ? 'exiting' : getParkingPhase(tracked);
+  const isOpening = phase === 'exiting' && isConnected;
+  const footer = (
+    <>
+      <SessionBanner phase={phase} failureReason={session.failureReason} />
+      <ErrorBanner error={exit.error} />
+      {(phase !== 'parked' || !isConnected || !!exit.error) && (
+        <IntercomButton phone={session.carPark.intercomPhone} />
+      )}
+      {isStayRunning(session) && (
+        <Button
+          label={t(isOpening ? 'parking.opening' : 'parking.exit')}
+          isLoading={isOpening || exit.isConfirming}
+          onPress={exit.pressExit}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={session.carPark.name} footer={footer}>
+      {phase !== 'entry_failed' && (
+        <StayMeterCard session={session} phase={phase} />
+      )}
+      <CarParkTerms carPark={session.carPark} />
+    </Screen>
+  );
+}
