@@ -8,6 +8,11 @@ import { migrateDatabase } from '@voiela/server/src/db/migrate';
 import { startServer } from '@voiela/server/src/startServer';
 import { createBasemapRouter } from '../basemap/basemapRouter';
 import { loadDemoData } from '../demo/loadDemoData';
+import {
+  createBarrierControlRouter,
+  restoreRunningStays,
+} from '../simulators/barrier/barrierControl';
+import { startBarrierSimulator } from '../simulators/barrier/startBarrierSimulator';
 import { createControlRouter } from './controlRouter';
 import { startPreviewServer } from './previewServer';
 
@@ -27,6 +32,7 @@ export async function startStack({
 }: StackOptions) {
   const apiUrl = `http://localhost:${apiPort}`;
   const inbox = await startSmtpInbox();
+  const barrierSimulator = await startBarrierSimulator();
   const context = createContext(
     parseConfig({
       LOG_LEVEL: 'warn',
@@ -35,6 +41,7 @@ export async function startStack({
       DATABASE_URL: databaseUrl,
       PORT: String(apiPort),
       TRUST_PROXY: 'loopback',
+      ...barrierSimulator.settings,
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Voielà <ne-pas-repondre@example.org>',
     })
@@ -42,6 +49,7 @@ export async function startStack({
 
   await migrateDatabase(context);
   await loadDemoData(context);
+  await restoreRunningStays(context, barrierSimulator);
   const server = await startServer(context);
   const previewServer = await startPreviewServer({
     port: webPort,
@@ -49,6 +57,7 @@ export async function startStack({
     isBuilt: isPreviewBuilt,
     controlRouters: [
       createControlRouter(context, inbox),
+      createBarrierControlRouter(context, barrierSimulator),
       createBasemapRouter(context),
     ],
   });
@@ -60,6 +69,7 @@ export async function startStack({
       await previewServer.close();
       await server.stop();
       await inbox.stop();
+      await barrierSimulator.stop();
       await context.pool.end();
     },
   };

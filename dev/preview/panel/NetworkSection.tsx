@@ -2,17 +2,9 @@ import { useState } from 'react';
 import type { NetworkConditions } from '../../networkCookie';
 import { getNetworkConditions, setNetworkConditions } from '../switches';
 import { controlApi } from './controlApi';
+import { getSignedInUserId } from './signedInUser';
 
 const DELAYS_MS = [0, 500, 2000, 8000];
-
-function getSignedInUserId(): string | undefined {
-  const session = JSON.parse(
-    localStorage.getItem('keychain:session') ?? '{}'
-  ) as {
-    state?: { user?: { id: string } };
-  };
-  return session.state?.user?.id;
-}
 
 export default function NetworkSection() {
   const [conditions, setConditions] = useState(getNetworkConditions);

@@ -1,5 +1,7 @@
 // The app in a phone frame, beside the development controls.
 
+import { useState } from 'react';
+import BarrierSection from './BarrierSection';
 import LoginsSection from './LoginsSection';
 import MailSection from './MailSection';
 import NetworkSection from './NetworkSection';
@@ -7,6 +9,8 @@ import './panel.css';
 import PositionSection from './PositionSection';
 
 export default function Panel() {
+  // A new key makes PositionSection read a position that another section has set.
+  const [positionKey, setPositionKey] = useState(0);
   return (
     <main className="workspace">
       <iframe className="phone" title="Voielà" src="/" />
@@ -20,7 +24,10 @@ export default function Panel() {
         </header>
         <LoginsSection />
         <NetworkSection />
-        <PositionSection />
+        <PositionSection key={positionKey} />
+        <BarrierSection
+          onPositionChange={() => setPositionKey(key => key + 1)}
+        />
         <MailSection />
       </aside>
     </main>

@@ -1,10 +1,12 @@
 // Runs the hooks that must stay active whichever screen is open.
 
 import { useHelpPrefetch } from '../hooks/useHelp';
+import { useParkingSync } from '../hooks/useParkingSync';
 import { useTokenRevocation } from '../hooks/useSession';
 
 export default function BackgroundTasks() {
   useTokenRevocation();
   useHelpPrefetch();
+  useParkingSync();
   return null;
 }

@@ -1,5 +1,6 @@
 // Every persisted store. Each is loaded before the first screen is shown.
 
+import { useParkingStore } from './parkingStore';
 import { useRecentSearchesStore } from './recentSearchesStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
@@ -20,6 +21,7 @@ export const DEVICE_STORES: PersistedStore[] = [
 
 /** Reset at sign-out, and when a different user signs in. */
 export const USER_STORES: PersistedStore[] = [
+  useParkingStore,
   useSupportStore,
   useRecentSearchesStore,
 ];

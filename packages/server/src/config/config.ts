@@ -34,6 +34,7 @@ const configSchema = yup.object({
   ROADS_DIR: yup.string(),
   BARRIER_URL: httpUrlSchema,
   BARRIER_KEY: yup.string(),
+  BARRIER_TIMEOUT_MS: yup.number().integer().min(1).max(60_000).default(20_000),
   PARTNER_URL: httpUrlSchema,
   PARTNER_KEY: yup.string(),
   FUEL_FEED_URL: httpUrlSchema,

@@ -31,7 +31,7 @@ export default function SessionBanner({
         )}
         action={{
           label: t('parking.signIn'),
-          onPress: () => navigation.navigate('SignIn'),
+          onPress: () => navigation.navigate('SignIn', { shouldGoBack: true }),
         }}
       />
     );

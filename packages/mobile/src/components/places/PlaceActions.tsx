@@ -5,6 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { openNavigation } from '../../helpers/openNavigation';
 import Button from '../Button';
+import StartSessionButton from '../parking/StartSessionButton';
 
 interface PlaceActionsProps {
   place: Place;
@@ -13,12 +14,18 @@ interface PlaceActionsProps {
 export default function PlaceActions({ place }: PlaceActionsProps) {
   const { t } = useTranslation();
   const destination = { label: place.name, lat: place.lat, lng: place.lng };
+  const canStartSession =
+    place.kind === 'car_park' && place.details.hasEntryButton;
 
   return (
-    <Button
-      icon={Navigation}
-      label={t('places.navigate')}
-      onPress={() => openNavigation({ destination })}
-    />
+    <>
+      {canStartSession && <StartSessionButton carPark={place} />}
+      <Button
+        variant={canStartSession ? 'secondary' : 'primary'}
+        icon={Navigation}
+        label={t('places.navigate')}
+        onPress={() => openNavigation({ destination })}
+      />
+    </>
   );
 }
