@@ -100,6 +100,6 @@ export async function* readCsv<Column extends string, Item>(
       `The file is truncated: its last row, line ${incompleteLine}, has fewer fields than the header.`
     );
   }
-  if (rowCount === 0 && !isEmptyAllowed)
+  if (rowCount === 0 && !layout.isEmptyAllowed)
     throw new InputError('The file has a header but no rows.');
 }
