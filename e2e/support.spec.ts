@@ -1,4 +1,4 @@
-import { PNG_BYTES } from '@voiela/server/src/__tests__/support/ticketFixtures';
+import { PNG_BYTES } from '../packages/server/src/__tests__/support/ticketFixtures';
 import { DEMO_CONTACTS } from '../dev/demo/operator';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
