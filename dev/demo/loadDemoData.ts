@@ -4,6 +4,7 @@ import type { ServerContext } from '@voiela/server/src/context';
 import { loadAccountsDemo, lockDemoAccount } from './accounts';
 import { loadBillingDemo } from './billing/loadBillingDemo';
 import { loadGeocodingDemo } from './geocoding/loadGeocodingDemo';
+import { loadParkingDemo } from './parking/loadParkingDemo';
 import { loadPlacesDemo } from './places/loadPlacesDemo';
 import { refreshPlacesDemo } from './places/refreshPlacesDemo';
 import { loadReservationsDemo } from './reservations/loadReservationsDemo';
@@ -11,9 +12,11 @@ import { loadTripsDemo } from './trips/loadTripsDemo';
 
 const DEMO_STEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   accounts: loadAccountsDemo,
-  billing: loadBillingDemo,
   geocoding: loadGeocodingDemo,
   places: loadPlacesDemo,
+  // Before billing, so that each past stay is on its own month's invoice.
+  parking: loadParkingDemo,
+  billing: loadBillingDemo,
   trips: loadTripsDemo,
   reservations: loadReservationsDemo,
 };

@@ -12,16 +12,18 @@ import {
   parseInput,
   type BarrierDirection,
   type BarrierFailureReason,
-  type CarParkPlace,
   type ParkingEntryRequest,
   type ParkingSession,
+  type Place,
 } from '@voiela/shared';
 import { Router, type Request, type Response } from 'express';
 import type { AuthStandIn } from './auth';
 
-export function createParkingStandIn({ requireSubscriber }: AuthStandIn) {
+export function createParkingStandIn(
+  { requireSubscriber }: AuthStandIn,
+  getPlace: (placeId: string) => Place
+) {
   const router = Router();
-  const carParks: CarParkPlace[] = [];
   const sessions: ParkingSession[] = [];
   const exitIds = new Set<string>();
   const switches = {
@@ -80,8 +82,8 @@ export function createParkingStandIn({ requireSubscriber }: AuthStandIn) {
     }
     const { tags, subscription } = requireSubscriber(request);
     const tag = tags.find(({ id }) => id === entry.tagId);
-    const carPark = carParks.find(({ id }) => id === entry.carParkId);
-    if (!tag || !carPark) {
+    const carPark = getPlace(entry.carParkId);
+    if (!tag || carPark.kind !== 'car_park') {
       throw new ApiError('not_found', 'tagId or carParkId not found.');
     }
     const isParked = sessions.some(
@@ -133,5 +135,5 @@ export function createParkingStandIn({ requireSubscriber }: AuthStandIn) {
     answerPress(response, session);
   });
 
-  return { router, carParks, sessions, switches, closeSession };
+  return { router, sessions, switches, closeSession };
 }

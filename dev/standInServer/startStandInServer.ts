@@ -25,13 +25,14 @@ export async function startStandInServer() {
   /** "METHOD /path" of each request received while online. */
   const requestLog: string[] = [];
   const auth = createAuthStandIn();
+  const places = createPlacesStandIn();
   const areas = {
     auth,
     accounts: createAccountsStandIn(auth),
     billing: createBillingStandIn(auth),
-    places: createPlacesStandIn(),
+    places,
     trips: createTripsStandIn(),
-    parking: createParkingStandIn(auth),
+    parking: createParkingStandIn(auth, places.getPlace),
     reservations: createReservationsStandIn(auth),
     support: createSupportStandIn(auth),
   };

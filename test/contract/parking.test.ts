@@ -8,7 +8,7 @@ const gateway = await startBarrierSimulator();
 afterAll(() => gateway.stop());
 const { real, standIn, targets } = await startContractTargets(gateway.settings);
 await insertCarPark(real.context.db);
-standIn.parking.carParks.push(CAR_PARK);
+standIn.places.addPlace('car_park', CAR_PARK);
 
 function postEntry({ api, tags }, overrides = {}) {
   return api.post('/parking/sessions').send({

@@ -35,7 +35,9 @@ export default function StaySummary({ session }: StaySummaryProps) {
       footer={
         <Button
           label={t('parking.done')}
-          onPress={() => navigation.dispatch(StackActions.popToTop())}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }))
+          }
         />
       }
     >
