@@ -11,3 +11,8 @@ export function mergeNames(names: Names, otherNames: string[]): Names {
 export function shortenCommuneName(name: string): string {
   return name.replace(/ arrondissement$/i, '');
 }
+
+/** Returns "Lyon" for "Lyon 2e", and null if `name` is no arrondissement's. */
+export function getParentCityName(name: string): string | null {
+  return /^(.+) \d+er?$/.exec(name)?.[1] ?? null;
+}

@@ -26,8 +26,15 @@ export function parseName(text: string): string {
   return parseText(text, MAX_NAME_LENGTH);
 }
 
+/** A spreadsheet or data frame can write 12 as "12.0". */
+function removeZeroFraction(text: string): string {
+  return text.replace(/[.,]00?$/, '');
+}
+
 export function parseHouseNumberKey(text: string): string {
-  const words = splitText(parseText(text, MAX_HOUSE_NUMBER_LENGTH));
+  const words = splitText(
+    parseText(removeZeroFraction(text), MAX_HOUSE_NUMBER_LENGTH)
+  );
   // Digits stay apart, so that "12/1" is not number 121.
   return words
     .join(' ')
@@ -54,7 +61,8 @@ export function createCodeParser(
   description: string
 ): ValueParser<string> {
   return text => {
-    if (!pattern.test(text)) throw new RowError(`is not ${description}`);
-    return text.toUpperCase();
+    const code = removeZeroFraction(text).toUpperCase();
+    if (!pattern.test(code)) throw new RowError(`is not ${description}`);
+    return code;
   };
 }

@@ -3,7 +3,7 @@
 import type { Names } from '../../../db/tables/geocoding';
 import type { CsvRow } from '../../imports/csvRow';
 import type { CsvLayout } from '../../imports/readCsv';
-import { shortenCommuneName } from '../names';
+import { getParentCityName, shortenCommuneName } from '../names';
 import {
   createCodeParser,
   createDegreesParser,
@@ -40,7 +40,7 @@ const OVERSEAS_PARSERS = {
 
 // A code has four digits once a spreadsheet has removed its leading zero.
 const parseInseeCode = createCodeParser(
-  /^(\d{1,2}|2[AB])\d{3}$/i,
+  /^(\d{1,2}|2[AB])\d{3}$/,
   'an INSEE code'
 );
 const parsePostcode = createCodeParser(/^\d{4,5}$/, 'a French postcode');
@@ -48,8 +48,8 @@ const parseNumero = createCodeParser(/^\d{1,5}$/, 'a house number');
 
 function parseCommuneNames(text: string): Names {
   const name = shortenCommuneName(parseName(text));
-  const cityName = name.replace(/ \d+er?$/i, '');
-  return cityName === name ? [name] : [cityName, name];
+  const cityName = getParentCityName(name);
+  return cityName ? [cityName, name] : [name];
 }
 
 function parseRow(row: CsvRow<Column>): Address {
@@ -78,5 +78,6 @@ function parseRow(row: CsvRow<Column>): Address {
 export const BAN_LAYOUT: CsvLayout<Column, Address> = {
   requiredColumns: REQUIRED_COLUMNS,
   optionalColumns: ['nom_ancienne_commune'],
+  refusesTruncatedFile: true,
   parseRow,
 };

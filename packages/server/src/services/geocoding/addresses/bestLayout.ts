@@ -52,12 +52,20 @@ function parseRequiredNames(row: CsvRow<Column>, field: NameField): Names {
   return mergeNames([name], translations);
 }
 
+/** A postal name can be a list, and in capitals: "OOSTENDE/Stene". */
+function splitPostalName(text: string): string[] {
+  return text
+    .replace(/(?<=\p{Lu})\p{Lu}+/gu, letters => letters.toLowerCase())
+    .split(/\s*[/_]\s*/)
+    .filter(Boolean);
+}
+
 function parseRow(row: CsvRow<Column>): Address | null {
   if (INACTIVE_STATUSES.has(row.getText('status').toLowerCase())) return null;
   return {
     municipalityId: `BE-${row.parse('municipality_id', parseNisCode)}`,
     municipalityNames: parseRequiredNames(row, 'municipality_name'),
-    localityNames: parseNames(row, 'postname'),
+    localityNames: parseNames(row, 'postname').flatMap(splitPostalName),
     postcode: row.parseOptional('postcode', parsePostcode) ?? '',
     streetNames: parseRequiredNames(row, 'streetname'),
     houseNumber: row.parseOptional('house_number', parseHouseNumberKey) ?? '',
@@ -87,5 +95,6 @@ export const BEST_LAYOUT: CsvLayout<Column, Address> = {
     'region_code',
     'status',
   ],
+  refusesTruncatedFile: true,
   parseRow,
 };

@@ -24,7 +24,7 @@ const CELL_OFFSETS = [-1, 0, 1];
 
 export interface StreetCandidate extends Omit<
   StreetsTable,
-  'municipalityId' | 'terms' | 'houseNumbers'
+  'terms' | 'houseNumbers'
 > {
   /** The position of each requested house number, or null. */
   housePositions: ([number, number] | null)[];
@@ -108,7 +108,8 @@ export async function findStreetCandidates(
     })
   );
   const { rows } = await sql<StreetCandidate>`
-    select distinct names, town_names, postcode, population, lat, lng,
+    select distinct municipality_id, names, town_names, postcode, population,
+      lat, lng,
       to_jsonb(array(
         select house_numbers -> key from unnest(${houseNumberKeys}::text[]) key
       )) as house_positions

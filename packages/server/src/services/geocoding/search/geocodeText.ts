@@ -1,5 +1,6 @@
 import {
   computeDistanceM,
+  type Coordinates,
   type GeocodeQuery,
   type GeocodeResult,
 } from '@voiela/shared';
@@ -7,6 +8,7 @@ import type { Database } from '../../../db/database';
 import { parseSearchText } from './parseSearchText';
 import type { ScoredResult } from './ranking';
 import { resolveTokens } from './resolveTokens';
+import { restoreMissingSpace } from './restoreMissingSpace';
 import { searchStreets } from './searchStreets';
 import { searchTowns, searchTrailingTown } from './searchTowns';
 
@@ -38,24 +40,42 @@ function selectBestResults(candidates: ScoredResult[]): GeocodeResult[] {
   return results;
 }
 
+async function searchIndexes(
+  db: Database,
+  text: string,
+  origin: Coordinates | null
+) {
+  const { words, houseNumber } = parseSearchText(text);
+  const tokens = await resolveTokens(db, words);
+  const resultLists = await Promise.all([
+    searchTowns(db, tokens, origin),
+    searchStreets(db, tokens, houseNumber, origin),
+  ]);
+  return { words, tokens, results: resultLists.flat() };
+}
+
+async function searchWithFallbacks(
+  db: Database,
+  text: string,
+  origin: Coordinates | null
+): Promise<ScoredResult[]> {
+  const { words, tokens, results } = await searchIndexes(db, text, origin);
+  if (results.length > 0) return results;
+
+  const spacedText = await restoreMissingSpace(db, words);
+  if (spacedText) {
+    const retry = await searchIndexes(db, spacedText, origin);
+    if (retry.results.length > 0) return retry.results;
+  }
+  return searchTrailingTown(db, tokens, origin);
+}
+
 /** Returns the towns, streets and addresses that match `q`, best first. */
 export async function geocodeText(
   db: Database,
   { q, lat, lng }: GeocodeQuery
 ): Promise<GeocodeResult[]> {
+  if (parseSearchText(q).words.length === 0) return [];
   const origin = lat !== undefined && lng !== undefined ? { lat, lng } : null;
-  const { words, houseNumber } = parseSearchText(q);
-  if (words.length === 0) return [];
-
-  const tokens = await resolveTokens(db, words);
-  const [towns, streets] = await Promise.all([
-    searchTowns(db, tokens, origin),
-    searchStreets(db, tokens, houseNumber, origin),
-  ]);
-  const candidates = [...towns, ...streets];
-  return selectBestResults(
-    candidates.length > 0
-      ? candidates
-      : await searchTrailingTown(db, tokens, origin)
-  );
+  return selectBestResults(await searchWithFallbacks(db, q, origin));
 }

@@ -57,7 +57,9 @@ function matchName(
     );
     const nameCost = Math.min(...wordCosts);
     const otherCost = Math.min(
-      ...contextWords.map(word => computeWordCost(token, word)),
+      ...contextWords.map(
+        word => COSTS.contextWord + computeWordCost(token, word)
+      ),
       computeSkipCost(token)
     );
     cost += Math.min(nameCost, otherCost);

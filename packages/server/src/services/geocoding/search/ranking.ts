@@ -17,6 +17,8 @@ export const COSTS = {
   omittedWord: 0.1,
   omittedFirstWord: 0.5,
   wordOutOfOrder: 0.5,
+  /** A word of the postcode or area, not of the name. */
+  contextWord: 1,
   alias: 2,
   /** Puts a town before the streets named after it. */
   street: 1,

@@ -1,13 +1,16 @@
 // Looks typed words up in the vocabulary, with their completions and typos.
 
-import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { listExpansions, toIndexWord } from '../words';
+import {
+  findCompletions,
+  getStreetCounts,
+  MAX_COMPLETION_COUNT,
+} from './vocabulary';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE_PATTERN = /^[a-z]{2,40}$/;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
-const MAX_COMPLETION_COUNT = 40;
 
 export interface Token {
   text: string;
@@ -21,11 +24,6 @@ export interface Token {
   /** The index words one typo away. */
   corrections: string[];
   /** How many streets have one of `forms`. */
-  streetCount: number;
-}
-
-interface VocabularyEntry {
-  word: string;
   streetCount: number;
 }
 
@@ -44,29 +42,6 @@ export function listSingleEdits(word: string): string[] {
   }
   edits.delete(word);
   return [...edits];
-}
-
-async function getStreetCounts(db: Database, words: string[]) {
-  const { rows } = await sql<VocabularyEntry>`
-    select word, street_count from geocoding_words
-    where word = any (array(select string_to_table(${words.join(' ')}, ' ')))`.execute(
-    db
-  );
-  return new Map(rows.map(row => [row.word, row.streetCount]));
-}
-
-async function findCompletions(db: Database, prefixes: string[]) {
-  // "{" follows "z" in the column's collation.
-  const { rows } = await sql<VocabularyEntry>`
-    select word
-    from string_to_table(${prefixes.join(' ')}, ' ') prefix,
-      lateral (
-        select word, street_count from geocoding_words
-        where word >= prefix and word < prefix || '{'
-        order by street_count desc limit ${MAX_COMPLETION_COUNT}
-      ) completions
-    order by street_count desc limit ${MAX_COMPLETION_COUNT}`.execute(db);
-  return rows.map(row => row.word);
 }
 
 /** Completes a half-typed word that has a typo: "marsie" gives "marseille". */

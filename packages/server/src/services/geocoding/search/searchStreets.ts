@@ -15,6 +15,7 @@ import {
   type ScoredResult,
 } from './ranking';
 import type { Token } from './resolveTokens';
+import { formatAddressName, formatStreetArea } from './streetLabels';
 import { removeCorrections } from './textQueries';
 
 /** A street is less important than its town, and more often sought nearby. */
@@ -32,6 +33,7 @@ function matchStreet(
   const { postcode, lat, lng } = street;
   const names = indexNames(street.names);
   const townNames = indexNames(street.townNames);
+  const contextWords = [postcode, ...townNames.flatMap(name => name.words)];
   const matchParts = (
     nameTokens: Token[],
     townTokens: Token[]
@@ -40,10 +42,10 @@ function matchStreet(
     if (!nameMatch) return null;
     const townMatch =
       townTokens.length > 0
-        ? matchNames(townTokens, townNames, [postcode])
+        ? matchNames(townTokens, townNames, contextWords)
         : { name: street.townNames[0], cost: 0 };
     if (!townMatch) return null;
-    const area = `${postcode} ${townMatch.name}`.trim();
+    const area = formatStreetArea(street, townMatch.name);
     const cost = nameMatch.cost + townMatch.cost;
     return { kind: 'street', name: nameMatch.name, area, lat, lng, cost };
   };
@@ -52,13 +54,6 @@ function matchStreet(
       const [head, tail] = [tokens.slice(0, index), tokens.slice(index)];
       return [matchParts(head, tail), matchParts(tail, head)];
     })
-  );
-}
-
-/** "12bis" is "12 bis", and "12a" is "12A". */
-function formatHouseNumber(key: string): string {
-  return key.replace(/[a-z]+/, suffix =>
-    suffix.length > 1 ? ` ${suffix}` : suffix.toUpperCase()
   );
 }
 
@@ -71,11 +66,9 @@ function addHouseNumber(
   for (const [index, key] of keys.entries()) {
     const position = street.housePositions[index];
     if (!position) continue;
-    const number = formatHouseNumber(key);
-    const isBelgian = street.postcode.length === 4;
     return {
       kind: 'address',
-      name: isBelgian ? `${match.name} ${number}` : `${number} ${match.name}`,
+      name: formatAddressName(street, match.name, key),
       area: match.area,
       lat: position[0],
       lng: position[1],

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@voiela/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
+import { getParentCityName } from '../names';
 import { listTownContext, type Town } from '../towns/town';
 import { isNumeric, toIndexWords } from '../words';
 import { indexNames, matchNames } from './matchNames';
@@ -81,8 +82,7 @@ function scoreTown(
 function removeParentCities(towns: TownCandidate[], tokens: Token[]) {
   const arrondissement = towns.find(
     town =>
-      town.country === 'FR' &&
-      /\der?$/.test(town.names[0]) &&
+      getParentCityName(town.names[0]) !== null &&
       tokens.some(token => town.postcodes.includes(token.text))
   );
   return towns.filter(
