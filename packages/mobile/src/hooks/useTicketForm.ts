@@ -8,7 +8,7 @@ import {
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { PickedFile } from '../context/deviceServices';
 import {
   getDraftKey,
@@ -52,7 +52,7 @@ export function useTicketForm(
   function submitOnce(values: TicketFormValues): void {
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
-    const ticketId = generateUuid();
+    const ticketId = createUuid();
     void submitTicket(ticketId, values, charge);
     onSubmitted(ticketId);
   }

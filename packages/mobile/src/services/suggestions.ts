@@ -1,10 +1,10 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { useSupportStore } from '../stores/supportStore';
 import { sendRequest } from './http';
 import { saveSupportState } from './supportDrafts';
 
 export function saveSuggestionDraft(text: string): Promise<void> {
-  return saveSupportState({ suggestionDraft: { id: generateUuid(), text } });
+  return saveSupportState({ suggestionDraft: { id: createUuid(), text } });
 }
 
 /** The draft stays, with its id, until the server has stored it. */

@@ -7,7 +7,7 @@ import {
   type Ticket,
   type TicketFormValues,
 } from '@voiela/shared';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { getDevice, type PickedFile } from '../context/deviceServices';
 import { NetworkError } from '../helpers/errors';
 import { useSendingTicketsStore } from '../stores/sendingTicketsStore';
@@ -101,7 +101,7 @@ export function submitTicket(
       id,
       charge,
       authorId: getSignedInUserId(),
-      secret: generateUuid(),
+      secret: createUuid(),
       attachment: getTicketDraft(draftKey).attachment,
       createdAt: new Date().toISOString(),
       errorCode: null,

@@ -32,7 +32,7 @@ async function buildTicketRequest(
     subject,
     message,
     ...(ticket.authorId === null && { email, secret }),
-    ...(charge && { chargeId: charge.id, chargeKind: charge.kind }),
+    ...(charge && { chargeId: charge.id }),
   };
   const request = { method: 'POST', url: '/tickets' };
   if (!attachment) return { ...request, data: fields };

@@ -1,3 +1,6 @@
+import { formatChargeTitle, getChargeTime, type Charge } from '../billing';
+import type { DisputedCharge } from './types';
+
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 
 /**
@@ -13,4 +16,14 @@ export function buildAuthorKey(
   if (userId !== null) return `user:${userId}`;
   if (secret !== undefined) return `secret:${secret}`;
   return `content:${JSON.stringify(content)}`;
+}
+
+export function toDisputedCharge(charge: Charge): DisputedCharge {
+  return {
+    id: charge.id,
+    kind: charge.kind,
+    label: formatChargeTitle(charge),
+    occurredAt: getChargeTime(charge),
+    amountCents: charge.amountCents,
+  };
 }

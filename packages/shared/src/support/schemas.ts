@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import type { ChargeKind } from '../billing';
+import { chargeIdSchema } from '../billing';
 import { createTextSchema, emailSchema, uuidSchema } from '../core';
 
 export const MAX_TICKET_SUBJECT_LENGTH = 200;
@@ -34,11 +34,7 @@ export const visitorTicketFormSchema = ticketFormSchema.shape({
 
 export const ticketRequestSchema = ticketFormSchema.shape({
   ...idempotencyFields,
-  chargeId: yup.string().min(1).max(200),
-  chargeKind: yup
-    .string<ChargeKind>()
-    .oneOf(['toll', 'parking'])
-    .default('toll'),
+  chargeId: chargeIdSchema.optional(),
 });
 
 export const visitorTicketRequestSchema = ticketRequestSchema.shape({

@@ -28,6 +28,7 @@ export const support = {
   dispute: {
     action: 'Dispute this charge',
     title: 'Dispute a charge',
+    section: 'Your dispute',
     subject: {
       toll: 'Disputed toll charge',
       parking: 'Disputed parking charge',

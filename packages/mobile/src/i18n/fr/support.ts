@@ -32,6 +32,7 @@ export const support = {
   dispute: {
     action: 'Contester ce montant',
     title: 'Contestation',
+    section: 'Votre contestation',
     subject: {
       toll: 'Contestation d’un péage',
       parking: 'Contestation d’un stationnement',

@@ -52,7 +52,7 @@ export async function createTicket(
   const { id, subject, message } = request;
   const authorKeyHash = hashAuthorKey(userId, request, attachment);
   const { email } = userId === null ? request : await getUser(db, userId);
-  const charge = await getDisputedCharge(db, userId, request);
+  const charge = await getDisputedCharge(db, userId, request.chargeId);
 
   await db.transaction().execute(async trx => {
     const insertedRow = await trx

@@ -1,12 +1,13 @@
 // Mails stored tickets to customer service, at least once each.
 
-import { formatCents, HOUR_MS, type DisputedCharge } from '@voiela/shared';
+import { HOUR_MS } from '@voiela/shared';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { getOperator } from '../accounts/operator';
 import { sendMail } from '../mail/mailer';
 import { enqueueJob } from '../queue/enqueueJob';
 import { selectAttachments } from './attachments';
+import { describeDispute } from './disputes';
 import { formatParisDateTime } from './formatParisDateTime';
 
 export const TICKET_MAIL_JOB = 'send_ticket_mail';
@@ -31,14 +32,6 @@ async function describeAuthor(
   return `Client ${customerRef}, ${firstName} ${lastName}`;
 }
 
-function describeDispute(charge: DisputedCharge): string {
-  return [
-    `Montant contesté de ${formatCents(charge.amountCents, 'fr')}`,
-    `${charge.label}, le ${formatParisDateTime(charge.occurredAt)}`,
-    `Identifiant ${charge.id} (${charge.kind})`,
-  ].join('\n');
-}
-
 /** Quoting keeps a user's text from imitating the lines that the server writes. */
 function quoteText(text: string): string {
   return text.replace(/^/gm, '> ');
@@ -61,13 +54,16 @@ export async function sendTicketMail(
     await describeAuthor(db, ticket.userId),
     `Répondre à ${ticket.email}`,
   ];
+  const { userId, charge } = ticket;
+  const disputeParagraphs =
+    userId && charge ? [await describeDispute(db, userId, charge.id)] : [];
   await sendMail(config, {
     to: (await getOperator(db)).supportEmail,
     replyTo: ticket.email,
     subject: `[${ticket.reference}] ${ticket.subject}`,
     paragraphs: [
       summaryLines.join('\n'),
-      ...(ticket.charge ? [describeDispute(ticket.charge)] : []),
+      ...disputeParagraphs,
       quoteText(ticket.message),
     ],
     attachments: await selectAttachments(db)
