@@ -1,15 +1,25 @@
 import { sql, type Kysely } from 'kysely';
 
+const FUEL_GRADES = ['diesel', 'sp95', 'e10', 'sp98', 'e85', 'lpg'];
+
+function buildPriceIndexSql(grade: string): string {
+  return `
+    create index places_${grade}_price_index
+      on places (((offers -> '${grade}')::integer), lat, lng)
+      where offers ? '${grade}';`;
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     -- A position on the sphere of radius EARTH_RADIUS_M. The distance between
     -- two such points is a chord, which sorts like the great-circle distance.
+    -- The rounding prevents an underflow error for a longitude very near 0.
     create function to_sphere_point(lat float8, lng float8) returns cube
       language sql immutable parallel safe
       return cube(array[
-        6371008.8 * cos(radians(lat)) * cos(radians(lng)),
-        6371008.8 * cos(radians(lat)) * sin(radians(lng)),
-        6371008.8 * sin(radians(lat))
+        6371008.8 * cosd(lat) * cosd(lng),
+        6371008.8 * cosd(lat) * sind(round(lng * 1e12) / 1e12),
+        6371008.8 * sind(lat)
       ]);
 
     create function chord_to_distance_m(chord float8) returns float8
@@ -54,6 +64,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where kind = 'fuel';
     create index places_car_wash_index on places using gist (position)
       where kind = 'car_wash';
+
+    ${sql.raw(FUEL_GRADES.map(buildPriceIndexSql).join(''))}
 
     create table fuel_station_names (
       station_id text collate "C" primary key,

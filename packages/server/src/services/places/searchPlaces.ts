@@ -1,4 +1,9 @@
-import type { PlaceKind, PlaceSearchQuery } from '@voiela/shared';
+import {
+  EARTH_RADIUS_M,
+  type FuelGrade,
+  type PlaceKind,
+  type PlaceSearchQuery,
+} from '@voiela/shared';
 import type { ServerContext } from '../../context';
 import {
   buildFilterSql,
@@ -7,22 +12,41 @@ import {
   getStatusCutoff,
 } from './placeSql';
 
-// The bounding box ends the index scan where few places match. The radius is
-// applied outside the nearest-first scan, which then needs no sort.
-function buildSearchSql(kind: PlaceKind, isCheapestFirst: boolean): string {
-  const center = '(select to_sphere_point($5, $6))';
-  const candidates = `
-    select places.*, position <-> ${center} as chord from places
-    where ${buildFilterSql(kind)}
-      and position <@ (select cube_enlarge(to_sphere_point($5, $6), $7, 3))`;
-  const rankedCandidates = isCheapestFirst
-    ? `${candidates} and chord_to_distance_m(position <-> ${center}) <= $7
-       order by (offers -> $1::text)::integer, chord`
-    : `${candidates} order by chord`;
+// A subquery is evaluated once, and hides its value from the planner. Every
+// execution of a statement therefore has the same cached plan.
+const LAT = '(select $5::float8)';
+const LNG = '(select $6::float8)';
+const RADIUS = '(select $7::float8)';
+const LIMIT = '(select $8::integer)';
+const CHORD = `position <-> (select to_sphere_point(${LAT}, ${LNG}))`;
+
+/** The bounding box ends the nearest-first index scan where few places match. */
+function buildNearestSql(kind: PlaceKind): string {
   return `
-    select ${buildPlaceJsonSql('$9', { distanceM: 'chord_to_distance_m(chord)::integer' })} as json
-    from (${rankedCandidates} limit (select $8::integer)) as place
-    where chord_to_distance_m(chord) <= $7`;
+    select *, ${CHORD} as chord from places
+    where ${buildFilterSql(kind)} and position <@
+      (select cube_enlarge(to_sphere_point(${LAT}, ${LNG}), ${RADIUS}, 3))
+    order by chord limit ${LIMIT}`;
+}
+
+/**
+ * Scans the grade's price index until enough stations are within the radius.
+ * The index holds lat and lng, so distant stations cost no table access.
+ */
+function buildCheapestSql(grade: FuelGrade): string {
+  const latSpan = `(select degrees((${RADIUS} + 1) / ${EARTH_RADIUS_M}))`;
+  const lngSpan = `(select ${latSpan} / cosd(least(89, abs(${LAT}) + 1)))`;
+  return `
+    select * from (
+      select *, ${CHORD} as chord, (offers -> '${grade}')::integer as price
+      from places
+      where ${buildFilterSql('fuel')} and offers ? '${grade}'
+        and lat between ${LAT} - ${latSpan} and ${LAT} + ${latSpan}
+        and lng between ${LNG} - ${lngSpan} and ${LNG} + ${lngSpan}
+        and chord_to_distance_m(${CHORD}) <= ${RADIUS}
+      order by price fetch first ${LIMIT} rows with ties
+    ) as cheapest
+    order by price, chord limit ${LIMIT}`;
 }
 
 /**
@@ -34,10 +58,17 @@ export async function searchPlacesAsJson(
   query: PlaceSearchQuery
 ): Promise<string> {
   const { kind, lat, lng, radius, limit } = query;
-  const isCheapestFirst = kind === 'fuel' && query.sort === 'price';
+  const sortGrade =
+    kind === 'fuel' && query.sort === 'price' ? query.grade : undefined;
+  const placeJson = buildPlaceJsonSql('$9', {
+    distanceM: 'chord_to_distance_m(chord)::integer',
+  });
   const { rows } = await pool.query<{ json: string }>({
-    name: `search_${kind}_by_${isCheapestFirst ? 'price' : 'distance'}`,
-    text: buildSearchSql(kind, isCheapestFirst),
+    name: `search_${kind}_by_${sortGrade ?? 'distance'}`,
+    text: `
+      select ${placeJson} as json
+      from (${sortGrade ? buildCheapestSql(sortGrade) : buildNearestSql(kind)}) as place
+      where chord_to_distance_m(chord) <= ${RADIUS}`,
     values: [
       ...getFilterValues(kind, query),
       lat,

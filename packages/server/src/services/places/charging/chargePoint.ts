@@ -19,7 +19,8 @@ export interface ChargePoint extends Coordinates {
   networkKey: string;
   /** Alphanumeric. Links the point to its status; null if it has none. */
   id: string | null;
-  /** Of points with one id, the greatest revision holds. */
+  /** Of a source's points with one key, the greatest `revision` holds. */
+  uniqueKey: string | null;
   revision: string;
   siteName: string;
   address: string;

@@ -20,27 +20,37 @@ async function* buildPointRows(
   points: AsyncIterable<ChargePoint>
 ): AsyncGenerator<CopyRow> {
   for await (const point of points) {
-    const { source, networkKey, lat, lng, id, revision } = point;
-    yield [source, networkKey, lat, lng, id, revision, JSON.stringify(point)];
+    const { source, networkKey, lat, lng, uniqueKey, revision } = point;
+    yield [
+      source,
+      networkKey,
+      lat,
+      lng,
+      uniqueKey,
+      revision,
+      JSON.stringify(point),
+    ];
   }
 }
 
 // Ties are broken by content, so the result does not depend on the row order.
 async function* readSortedPoints(db: Database): AsyncGenerator<ChargePoint> {
   await sql`
-    analyze staged_points (source, id);
+    analyze staged_points (source, unique_key);
     delete from staged_points where ctid = any(array(
       select unnest((array_agg(ctid order by revision desc, point))[2:])
       from staged_points
-      where (source, id) in (
-        select source, id from staged_points
-        group by source, id having count(*) > 1
+      where (source, unique_key) in (
+        select source, unique_key from staged_points
+        group by source, unique_key having count(*) > 1
       )
-      group by source, id
+      group by source, unique_key
     ));
     declare sorted_points no scroll cursor for
       select point::json from staged_points as staged
-      order by source, network_key, lat, lng, id, staged.point`.execute(db);
+      order by source, network_key, lat, lng, unique_key, staged.point`.execute(
+    db
+  );
   for (;;) {
     const { rows } = await sql<{ point: ChargePoint }>`
       fetch ${sql.lit(BATCH_SIZE)} from sorted_points`.execute(
@@ -62,7 +72,7 @@ export async function stageChargePoints(
   await sql`
     create temp table staged_points (
       source text collate "C", network_key text collate "C", lat float8,
-      lng float8, id text collate "C", revision text collate "C",
+      lng float8, unique_key text collate "C", revision text collate "C",
       point text collate "C"
     ) on commit drop`.execute(db);
   const rowCount = await copyRows('staged_points', buildPointRows(points));

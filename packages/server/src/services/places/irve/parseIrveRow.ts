@@ -98,6 +98,7 @@ function parseRevision(row: IrveRow): string {
 
 export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
   const { lat, lng } = row.parse('coordonneesXY', parseCoordinates);
+  const id = normalizeChargePointId(row.getText('id_pdc_itinerance'));
   const brand = cleanText(
     row.getText('nom_enseigne') ||
       row.getText('nom_operateur') ||
@@ -110,7 +111,8 @@ export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
   return {
     source,
     networkKey: buildNameKey(brand),
-    id: normalizeChargePointId(row.getText('id_pdc_itinerance')),
+    id,
+    uniqueKey: id,
     revision: parseRevision(row),
     lat,
     lng,

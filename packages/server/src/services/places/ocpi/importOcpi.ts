@@ -16,7 +16,7 @@ import { getNetworkKey, parseLocation } from './parseLocation';
 
 const STAGED_STATUS_QUERY = sql`
   select id, status."isAvailable", status."observedAt"
-  from staged_points, json_to_record(point::json) as content (status json),
+  from staged_points, json_to_record(point::json) as content (id text, status json),
     json_to_record(content.status)
       as status ("isAvailable" boolean, "observedAt" timestamptz)
   where status."observedAt" is not null`;

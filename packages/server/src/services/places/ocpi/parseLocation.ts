@@ -63,21 +63,12 @@ export function getNetworkKey(location: JsonObject): string {
   return candidates.find(Boolean) ?? '';
 }
 
-/** A private id is unique only within its location, so it is hashed with it. */
-function getPointId(
-  evse: JsonObject,
-  locationKey: string,
-  index: number
-): string {
+/** An EVSE without an eMI3 id gets one that no other network can share. */
+function getPointId(evse: JsonObject, uniqueKey: string): string {
   const emi3Id = getEvseParty(evse)
     ? normalizeChargePointId(toText(evse.evse_id))
     : null;
-  return (
-    emi3Id ??
-    createHash('sha1')
-      .update(`${locationKey}/${toText(evse.uid) || index}`)
-      .digest('hex')
-  );
+  return emi3Id ?? createHash('sha1').update(uniqueKey).digest('hex');
 }
 
 function parseOpeningTimes(hours: JsonObject): OpeningHours | null {
@@ -148,10 +139,12 @@ export function parseLocation(
     .map(toObject)
     .filter(evse => !ABSENT_STATUSES.includes(toCode(evse.status)))
     .map((evse, index) => {
+      const uniqueKey = `${source}/${locationId}/${toText(evse.uid) || index}`;
       const connectors = toArray(evse.connectors).map(toObject);
       return {
         ...site,
-        id: getPointId(evse, `${source}/${locationId}`, index),
+        id: getPointId(evse, uniqueKey),
+        uniqueKey,
         revision: toText(evse.last_updated),
         outlets: connectors.map(parseConnector),
         ...parsePrice(connectors, getPartyKey(location), tariffIndex),
