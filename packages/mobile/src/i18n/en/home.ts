@@ -1,1 +1,16 @@
-export const home = {};
+export const home = {
+  spending: 'Tolls and parking this month',
+  seeConsumption: 'See my consumption',
+  lastInvoice: 'Last invoice',
+  offerTitle: 'Tolls, without\nthe queue.',
+  offerMessage: 'One tag for motorways and car parks, one invoice a month.',
+  expiredTitle: 'Session expired',
+  expiredMessage: 'Sign in to see your spending and invoices again.',
+  signInAgain: 'Sign in again',
+  map: 'Search the map',
+  mapHint: 'Parking, charging, fuel and car washes',
+  planTrip: 'Plan a trip',
+  planTripHint: 'Tolls and fuel, before you leave',
+  account: 'My account and tags',
+  help: 'Help',
+};
