@@ -16,7 +16,7 @@ import { buildUserQueryKey, queryClient } from '../services/queryClient';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
 import { invalidateUserQueries, useUserQuery } from './useUserQuery';
 
-const CONSUMPTION_KEY = 'consumption';
+export const CONSUMPTION_KEY = 'consumption';
 
 /** Refetches every month and chart on screen. */
 export function refreshConsumption(): Promise<void> {

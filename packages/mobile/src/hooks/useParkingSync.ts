@@ -6,6 +6,7 @@ import { retryQueuedExits } from '../services/exitQueue';
 import { synchronizeSessions } from '../services/parkingSync';
 import { findTrackedSession, useParkingStore } from '../stores/parkingStore';
 import { showToast } from '../stores/toastStore';
+import { CONSUMPTION_KEY } from './useConsumption';
 import { useIsOnline } from './useIsOnline';
 import { useSessionStatus } from './useSession';
 import { invalidateUserQueries, useUserQuery } from './useUserQuery';
@@ -59,7 +60,7 @@ function subscribeToClosedStays(): () => void {
         session.state === 'closed' &&
         session !== findTrackedSession(session.id, previousState)?.session
     );
-    if (hasNewCharge) void invalidateUserQueries(['consumption']);
+    if (hasNewCharge) void invalidateUserQueries([CONSUMPTION_KEY]);
   });
 }
 

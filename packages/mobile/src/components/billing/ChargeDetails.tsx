@@ -39,8 +39,10 @@ export default function ChargeDetails({ charge }: ChargeDetailsProps) {
           <ListRow
             title={t('billing.charge.duration')}
             value={formatDuration(
-              (Date.parse(charge.endedAt) - Date.parse(charge.startedAt)) /
-                MINUTE_MS
+              Math.ceil(
+                (Date.parse(charge.endedAt) - Date.parse(charge.startedAt)) /
+                  MINUTE_MS
+              )
             )}
           />
         </>

@@ -7,6 +7,7 @@ import Banner from '../Banner';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import EligibilityBanner from './EligibilityBanner';
+import FooterNotices from './FooterNotices';
 import IntercomButton from './IntercomButton';
 
 interface EntryControlsProps {
@@ -18,26 +19,26 @@ export default function EntryControls({ entry, carPark }: EntryControlsProps) {
   const { t } = useTranslation();
   const { eligibility, isSending, isUnconfirmed, failureReason, error } = entry;
   const isBlocked = eligibility.blocker !== null;
-
-  function renderBanner() {
-    if (isUnconfirmed) {
-      return <Banner tone="warning" message={t('parking.entryUnconfirmed')} />;
-    }
-    if (failureReason && !isBlocked) {
-      return (
-        <Banner tone="error" message={t(`parking.failures.${failureReason}`)} />
-      );
-    }
-    if (error && !isBlocked) return <ErrorBanner error={error} />;
-    return <EligibilityBanner eligibility={eligibility} />;
-  }
+  const hasProblem = isUnconfirmed || !!failureReason || !!error;
+  const isEligibilityShown =
+    !isSending && !isUnconfirmed && (isBlocked || !hasProblem);
 
   return (
     <>
-      {!isSending && renderBanner()}
-      {(isUnconfirmed || !!failureReason || !!error) && (
-        <IntercomButton phone={carPark.intercomPhone} />
-      )}
+      <FooterNotices>
+        {isUnconfirmed && (
+          <Banner tone="warning" message={t('parking.entryUnconfirmed')} />
+        )}
+        {failureReason && (
+          <Banner
+            tone="error"
+            message={t(`parking.failures.${failureReason}`)}
+          />
+        )}
+        <ErrorBanner error={error} />
+        {isEligibilityShown && <EligibilityBanner eligibility={eligibility} />}
+      </FooterNotices>
+      {hasProblem && <IntercomButton phone={carPark.intercomPhone} />}
       <Button
         label={t(isSending ? 'parking.opening' : 'parking.enter')}
         isLoading={isSending}

@@ -12,6 +12,7 @@ import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import Screen from '../Screen';
 import CarParkTerms from './CarParkTerms';
+import FooterNotices from './FooterNotices';
 import IntercomButton from './IntercomButton';
 import SessionBanner from './SessionBanner';
 import StayMeterCard from './StayMeterCard';
@@ -33,8 +34,10 @@ export default function OpenSession({ tracked }: OpenSessionProps) {
   const isOpening = phase === 'exiting' && isConnected;
   const footer = (
     <>
-      <SessionBanner phase={phase} failureReason={session.failureReason} />
-      <ErrorBanner error={exit.error} />
+      <FooterNotices>
+        <SessionBanner phase={phase} failureReason={session.failureReason} />
+        <ErrorBanner error={exit.error} />
+      </FooterNotices>
       {(phase !== 'parked' || !isConnected || !!exit.error) && (
         <IntercomButton phone={session.carPark.intercomPhone} />
       )}

@@ -27,7 +27,8 @@ export const parking = {
   exitedAt: 'Sortie',
   duration: 'Durée',
   runningCost: 'Coût actuel',
-  entryReady: 'Vous êtes à {{distance}}. Appuyez une fois devant la barrière.',
+  entryReady:
+    'Vous êtes à {{distance}}. Avancez jusqu’à la barrière, puis appuyez sur Entrer.',
   entryBlockers: {
     too_far_from_car_park:
       'Vous êtes à {{distance}} du parking. Approchez-vous à moins de {{limit}} pour entrer.',
@@ -58,14 +59,14 @@ export const parking = {
   entryUnconfirmed:
     'Réponse non reçue. Si la barrière s’est ouverte, entrez : le stationnement s’affichera au retour du réseau.',
   exitQueued:
-    'Sortie en attente de réseau : elle sera renvoyée automatiquement. Le compteur continue. Si la barrière reste fermée, utilisez l’interphone.',
+    'Sortie en attente de réseau : elle sera renvoyée automatiquement. Si la barrière reste fermée, utilisez l’interphone.',
   exitQueuedSignedOut:
     'Sortie enregistrée. Reconnectez-vous pour l’envoyer, ou utilisez l’interphone.',
   signedOut:
     'Votre connexion a expiré. Reconnectez-vous pour sortir, ou utilisez l’interphone.',
   signIn: 'Me reconnecter',
   exitExpired:
-    'Votre demande est arrivée trop tard pour ouvrir la barrière. Appuyez de nouveau sur Sortir une fois devant elle.',
+    'Votre demande est arrivée trop tard pour ouvrir la barrière. Appuyez de nouveau sur Sortir quand vous êtes devant elle.',
   farExitTitle: 'Ouvrir la barrière de sortie ?',
   farExitMessage:
     'Vous semblez être à {{distance}} du parking. La barrière s’ouvrira pour le véhicule qui se trouve devant elle.',

@@ -14,6 +14,7 @@ import SubscriberSummary from '../../components/home/SubscriberSummary';
 import VisitorOffer from '../../components/home/VisitorOffer';
 import WordMark from '../../components/home/WordMark';
 import ListRow from '../../components/ListRow';
+import LiveParkingCards from '../../components/parking/LiveParkingCards';
 import Screen from '../../components/Screen';
 import { useSessionStatus } from '../../hooks/useSession';
 import { invalidateUserQueries } from '../../hooks/useUserQuery';
@@ -32,6 +33,7 @@ export default function HomeScreen() {
       title={<WordMark />}
       onRefresh={isSignedIn ? () => invalidateUserQueries([]) : undefined}
     >
+      <LiveParkingCards />
       {isSignedIn && <SubscriberSummary />}
       {sessionStatus === 'visitor' && <VisitorOffer />}
       {sessionStatus === 'expired' && <ExpiredSessionCard />}

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { toCarParkSnapshot, type CarParkPlace } from '@voiela/shared';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import CarParkTerms from '../../components/parking/CarParkTerms';
 import EntryControls from '../../components/parking/EntryControls';
@@ -16,6 +17,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import { useParkingEntry } from '../../hooks/useParkingEntry';
 import { useTags } from '../../hooks/useTags';
+import { spacing } from '../../theme/theme';
 
 type ParkingEntryScreenProps = StaticScreenProps<{ carPark: CarParkPlace }>;
 
@@ -39,7 +41,9 @@ export default function ParkingEntryScreen({ route }: ParkingEntryScreenProps) {
       }
     >
       {!!carPark.address && (
-        <AppText color="secondary">{carPark.address}</AppText>
+        <AppText color="secondary" style={styles.address}>
+          {carPark.address}
+        </AppText>
       )}
       <LiveParkingCards isRunningOnly />
       <QueryView query={tagsQuery}>
@@ -49,3 +53,5 @@ export default function ParkingEntryScreen({ route }: ParkingEntryScreenProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ address: { marginTop: -spacing.m } });

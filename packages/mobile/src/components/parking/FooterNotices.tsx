@@ -1,0 +1,26 @@
+// Limits a footer's banners, so that large text cannot push its buttons off screen.
+
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme/theme';
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.3;
+
+interface FooterNoticesProps {
+  children: ReactNode;
+}
+
+export default function FooterNotices({ children }: FooterNoticesProps) {
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.s } });
