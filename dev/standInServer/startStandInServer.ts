@@ -26,15 +26,16 @@ export async function startStandInServer() {
   const requestLog: string[] = [];
   const auth = createAuthStandIn();
   const places = createPlacesStandIn();
+  const billing = createBillingStandIn(auth);
   const areas = {
     auth,
     accounts: createAccountsStandIn(auth),
-    billing: createBillingStandIn(auth),
+    billing,
     places,
     trips: createTripsStandIn(),
     parking: createParkingStandIn(auth, places.getPlace),
     reservations: createReservationsStandIn(auth),
-    support: createSupportStandIn(auth),
+    support: createSupportStandIn(auth, billing.getRecords),
   };
 
   const app = express();

@@ -6,12 +6,15 @@ import {
   parseInput,
   suggestionRequestSchema,
   ticketRequestSchema,
+  toDisputedCharge,
   visitorTicketRequestSchema,
+  type Charge,
   type Suggestion,
   type Ticket,
 } from '@voiela/shared';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import type { AuthStandIn } from './auth';
+import type { StandInSubscriber } from './subscriber';
 
 // The real server recognises more formats, with a library that Jest cannot load.
 const MIME_TYPE_BY_SIGNATURE = new Map([
@@ -31,7 +34,10 @@ function detectMimeType(content: Buffer): string {
   return mimeType;
 }
 
-export function createSupportStandIn(auth: AuthStandIn) {
+export function createSupportStandIn(
+  auth: AuthStandIn,
+  getBillingRecords: (subscriber: StandInSubscriber) => { charges: Charge[] }
+) {
   const router = Router();
   /** Newest first. */
   const tickets: Ticket[] = [];
@@ -53,6 +59,14 @@ export function createSupportStandIn(auth: AuthStandIn) {
       throw new ApiError('id_conflict', `Id ${item.id} is already in use.`);
     }
     return storedItem ?? item;
+  }
+
+  function getDisputedCharge(request: Request, chargeId: string) {
+    const { charges } = getBillingRecords(auth.requireSubscriber(request));
+    const charge = charges.find(({ id }) => id === chargeId);
+    if (!charge)
+      throw new ApiError('not_found', `Charge ${chargeId} not found.`);
+    return toDisputedCharge(charge);
   }
 
   router.get('/help', (_request, response) =>
@@ -83,7 +97,9 @@ export function createSupportStandIn(auth: AuthStandIn) {
       attachmentMimeType: request.file
         ? detectMimeType(request.file.buffer)
         : null,
-      charge: null,
+      charge: input.chargeId
+        ? getDisputedCharge(request, input.chargeId)
+        : null,
       createdAt: new Date().toISOString(),
       state: 'sent',
     });

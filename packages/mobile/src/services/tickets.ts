@@ -48,13 +48,7 @@ async function buildTicketRequest(
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   await files.appendToForm(form, 'attachment', attachment);
-  return {
-    ...request,
-    data: form,
-    // Without it, axios labels the body as URL-encoded, which Android refuses.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
-  };
+  return { ...request, data: form, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 /** Sends `ticket` as its author only. A visitor's goes without a token. */

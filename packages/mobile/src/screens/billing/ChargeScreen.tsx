@@ -21,6 +21,7 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import DisputeChargeButton from '../../components/support/DisputeChargeButton';
 import { buildDocumentParams } from '../../helpers/billingFiles';
 import { useConsumption } from '../../hooks/useConsumption';
 
@@ -64,6 +65,7 @@ export default function ChargeScreen({
             {renderDocumentRow(t('billing.creditNote'), charge.creditNote)}
           </Section>
         )}
+        <DisputeChargeButton charge={charge} />
       </>
     );
   }

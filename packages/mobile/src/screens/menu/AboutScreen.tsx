@@ -4,7 +4,8 @@ import { DATA_CREDITS } from '@voiela/shared';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import HeroCard from '../../components/HeroCard';
+import Card from '../../components/Card';
+import WordMark from '../../components/home/WordMark';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -19,18 +20,13 @@ export default function AboutScreen() {
   const contacts = useOperatorContacts().data;
   return (
     <Screen title={t('menu.about.title')}>
-      <HeroCard>
-        <AppText variant="hero" color="onHero">
-          Voie
-          <AppText variant="hero" color="heroAction">
-            là
-          </AppText>
-        </AppText>
-        <AppText color="onHero">{t('menu.about.tagline')}</AppText>
-        <AppText selectable variant="caption" color="onHeroSecondary">
+      <Card>
+        <WordMark />
+        <AppText>{t('menu.about.tagline')}</AppText>
+        <AppText selectable variant="caption" color="secondary">
           {t('menu.about.version', { version: APP_VERSION })}
         </AppText>
-      </HeroCard>
+      </Card>
       {contacts && (
         <ListRow
           icon={ShieldCheck}
