@@ -1,1 +1,4 @@
-export const TRIPS_ERROR_STATUS = {} as const;
+export const TRIPS_ERROR_STATUS = {
+  no_road_nearby: 422,
+  no_route: 422,
+} as const;

@@ -1,1 +1,45 @@
-export function registerTripsCommands(): void {}
+import { InvalidArgumentError } from 'commander';
+import { parseDate } from '../../services/imports/parseDates';
+import { importTolls } from '../../services/trips/tariffs/importTolls';
+import type { Cli } from '../cli';
+
+function parseDateOption(text: string): string {
+  try {
+    return parseDate(text);
+  } catch (error) {
+    throw new InvalidArgumentError(`It ${(error as Error).message}`);
+  }
+}
+
+export function registerTripsCommands(cli: Cli): void {
+  cli
+    .getGroup('import')
+    .command('roads <file>')
+    .description(
+      'Build an OpenStreetMap extract (.osm.pbf or .osm) into ROADS_DIR'
+    )
+    .action((file: string) =>
+      cli.runMutation(async (context, reporter) => {
+        const { importRoads } =
+          await import('../../services/trips/roads/importRoads');
+        return importRoads(context, file, reporter);
+      })
+    );
+
+  cli
+    .getGroup('import')
+    .command('tolls <folder>')
+    .description(
+      "Load OpenTollData's three CSV files, or an operator's own tariff file"
+    )
+    .requiredOption(
+      '--valid-from <date>',
+      'the first day on which the tariffs apply (YYYY-MM-DD)',
+      parseDateOption
+    )
+    .action((source: string, { validFrom }: { validFrom: string }) =>
+      cli.runMutation((context, reporter) =>
+        importTolls(context, source, validFrom, reporter)
+      )
+    );
+}

@@ -1,0 +1,57 @@
+// The sheet of a saved trip: its costs as they were saved, and its actions.
+
+import { sumTripLegs } from '@voiela/shared';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { openNavigation } from '../../helpers/openNavigation';
+import { useTripFormatters } from '../../hooks/useTripFormatters';
+import type { SavedTrip } from '../../stores/savedTripsStore';
+import { spacing } from '../../theme/theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import CostBreakdown from './CostBreakdown';
+import SheetScrollView from './SheetScrollView';
+import TotalAmount from './TotalAmount';
+
+interface SavedTripDetailsProps {
+  trip: SavedTrip;
+  onUpdate: () => void;
+  onDelete: () => void;
+}
+
+export default function SavedTripDetails({ trip, onUpdate, onDelete }: SavedTripDetailsProps) {
+  const { t } = useTranslation();
+  const { formatLength, formatVehicle, formatDate } = useTripFormatters();
+  const [outboundLeg] = trip.legs;
+  const totals = sumTripLegs(trip.legs);
+
+  return (
+    <SheetScrollView>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <AppText role="heading" variant="heading">
+            {formatLength(totals)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {outboundLeg.isEstimate ? t('trips.plan.estimateNotice') : formatVehicle(outboundLeg.vehicle)}
+          </AppText>
+        </View>
+        <TotalAmount totals={totals} />
+      </View>
+      <Button icon={Navigation} label={t('trips.plan.navigate')} onPress={() => openNavigation(outboundLeg)} />
+      <Banner
+        message={t('trips.saved.savedOn', { date: formatDate(trip.savedAt) })}
+        action={{ label: t('trips.saved.update'), onPress: onUpdate }}
+      />
+      <CostBreakdown legs={trip.legs} />
+      <Button variant="destructive" label={t('trips.saved.delete')} onPress={onDelete} />
+    </SheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: spacing.m },
+  summary: { flex: 1 },
+});

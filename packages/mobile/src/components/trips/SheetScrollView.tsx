@@ -1,0 +1,26 @@
+// The scrolling content of a trip's sheet, clear of the home indicator.
+
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/theme';
+
+interface SheetScrollViewProps {
+  children: ReactNode;
+}
+
+export default function SheetScrollView({ children }: SheetScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View style={[styles.content, { paddingBottom: bottom + spacing.xl }]}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.m, paddingHorizontal: spacing.l },
+});

@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import type { LabeledPosition, TripPlan } from '@voiela/shared';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { simplifyRoute } from '../helpers/routeShapes';
+import {
+  saveTrip,
+  useSavedTripsStore,
+  type TripLegs,
+} from '../stores/savedTripsStore';
+import { showToast } from '../stores/toastStore';
+import { useFormatters } from './useFormatters';
+
+function getItineraryKey(legs: TripLegs): string {
+  return legs
+    .map(({ origin, destination, avoidTolls }) =>
+      [origin.lat, origin.lng, destination.lat, destination.lng, avoidTolls].join()
+    )
+    .join();
+}
+
+/** Saving the same itinerary for the same vehicle again updates its prices. */
+export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const itineraryKey = getItineraryKey(legs);
+  const storedTrip = useSavedTripsStore(({ trips }) =>
+    trips.find(
+      trip =>
+        trip.vehicleId === vehicleId && getItineraryKey(trip.legs) === itineraryKey
+    )
+  );
+
+  /** "My position" would be wrong once the user has moved. */
+  function toStoredEndpoint(endpoint: LabeledPosition): LabeledPosition {
+    if (endpoint.label !== t('trips.plan.myPosition')) return endpoint;
+    const date = formatDate(Date.now());
+    return { ...endpoint, label: t('trips.saved.positionOn', { date }) };
+  }
+
+  function toStoredLeg(leg: TripPlan): TripPlan {
+    return {
+      ...leg,
+      origin: toStoredEndpoint(leg.origin),
+      destination: toStoredEndpoint(leg.destination),
+      polyline: simplifyRoute(leg.polyline),
+    };
+  }
+
+  const [outboundLeg, ...returnLegs] = legs;
+  const mutation = useMutation({
+    mutationFn: () =>
+      saveTrip({
+        id: storedTrip?.id ?? generateUuid(),
+        savedAt: new Date().toISOString(),
+        vehicleId,
+        legs: [toStoredLeg(outboundLeg), ...returnLegs.map(toStoredLeg)],
+      }),
+    onError: () => showToast(t('common.saveFailed')),
+  });
+
+  return {
+    isSaved: legs.every(
+      (leg, index) => leg.totalCents === storedTrip?.legs[index]?.totalCents
+    ),
+    saveTrip: () => mutation.mutate(),
+  };
+}
