@@ -1,6 +1,11 @@
 // The wording of trips and vehicles. An unknown toll is never shown as an amount.
 
-import type { TripStop, TripTotals, VehicleFuel, VehicleProfile } from '@voiela/shared';
+import type {
+  TripStop,
+  TripTotals,
+  VehicleFuel,
+  VehicleProfile,
+} from '@voiela/shared';
 import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';
 import { formatFuelPrice, formatPower } from './placeFormatters';
@@ -20,7 +25,11 @@ export function createTripFormatters(t: TFunction, formatters: Formatters) {
     return isComplete ? amount : t('trips.costs.atLeast', { amount });
   }
 
-  function formatToll({ tollStatus, tollCents, isComplete }: TripTotals): string {
+  function formatToll({
+    tollStatus,
+    tollCents,
+    isComplete,
+  }: TripTotals): string {
     if (tollStatus === 'none') return t('trips.costs.noToll');
     if (tollStatus === 'unknown') return t('trips.costs.tollUnknown');
     return formatCost(tollCents, isComplete);
@@ -34,7 +43,10 @@ export function createTripFormatters(t: TFunction, formatters: Formatters) {
   }
 
   function formatLength({ durationMin, distanceKm }: TripTotals): string {
-    return [formatDuration(durationMin), formatDistance(distanceKm * 1000)].join(SEPARATOR);
+    return [
+      formatDuration(durationMin),
+      formatDistance(distanceKm * 1000),
+    ].join(SEPARATOR);
   }
 
   /** What the fastest route saves and costs against the toll-free one. */
@@ -56,7 +68,11 @@ export function createTripFormatters(t: TFunction, formatters: Formatters) {
       : t('trips.options.costUnknown', values);
   }
 
-  function formatVehicle({ vehicleClass, fuel, consumptionPer100 }: VehicleProfile): string {
+  function formatVehicle({
+    vehicleClass,
+    fuel,
+    consumptionPer100,
+  }: VehicleProfile): string {
     return [
       t('trips.costs.vehicleClass', { vehicleClass }),
       t(`trips.fuels.${fuel}`),

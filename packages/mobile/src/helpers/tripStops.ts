@@ -1,4 +1,8 @@
-import { computeDistanceM, type Coordinates, type TripStop } from '@voiela/shared';
+import {
+  computeDistanceM,
+  type Coordinates,
+  type TripStop,
+} from '@voiela/shared';
 
 /** About one pin's width, as a share of a whole trip on screen. */
 const MIN_SPACING_RATIO = 0.2;
@@ -11,7 +15,8 @@ export function pickSpacedStops(
   if (!origin || !destination) return [];
   const minSpacingM = computeDistanceM(origin, destination) * MIN_SPACING_RATIO;
   const rankedStops = [...stops].sort(
-    (first, second) => (first.priceMilliEuro ?? 0) - (second.priceMilliEuro ?? 0)
+    (first, second) =>
+      (first.priceMilliEuro ?? 0) - (second.priceMilliEuro ?? 0)
   );
   const pickedStops: TripStop[] = [];
   for (const stop of rankedStops) {

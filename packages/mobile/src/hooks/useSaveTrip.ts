@@ -14,7 +14,13 @@ import { useFormatters } from './useFormatters';
 function getItineraryKey(legs: TripLegs): string {
   return legs
     .map(({ origin, destination, avoidTolls }) =>
-      [origin.lat, origin.lng, destination.lat, destination.lng, avoidTolls].join()
+      [
+        origin.lat,
+        origin.lng,
+        destination.lat,
+        destination.lng,
+        avoidTolls,
+      ].join()
     )
     .join();
 }
@@ -27,7 +33,8 @@ export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
   const storedTrip = useSavedTripsStore(({ trips }) =>
     trips.find(
       trip =>
-        trip.vehicleId === vehicleId && getItineraryKey(trip.legs) === itineraryKey
+        trip.vehicleId === vehicleId &&
+        getItineraryKey(trip.legs) === itineraryKey
     )
   );
 

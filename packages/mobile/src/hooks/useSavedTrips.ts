@@ -26,6 +26,10 @@ export function useSavedTrips() {
   return { trips, deleteTripWithUndo };
 }
 
-export function useSavedTrip(tripId: string | undefined): SavedTrip | undefined {
-  return useSavedTripsStore(({ trips }) => trips.find(({ id }) => id === tripId));
+export function useSavedTrip(
+  tripId: string | undefined
+): SavedTrip | undefined {
+  return useSavedTripsStore(({ trips }) =>
+    trips.find(({ id }) => id === tripId)
+  );
 }

@@ -16,7 +16,10 @@ export function useTripEndpoints(initialEndpoints?: Endpoints) {
   const [editedName, setEditedName] = useState<EndpointName>();
 
   const positionLabel = t('trips.plan.myPosition');
-  const labelPosition = (point: Coordinates) => ({ ...point, label: positionLabel });
+  const labelPosition = (point: Coordinates) => ({
+    ...point,
+    label: positionLabel,
+  });
   // The first choice fixes the position, so that moving does not replan the trip.
   const { origin, destination }: Endpoints = chosenEndpoints ?? {
     origin: position && labelPosition(position),
@@ -30,7 +33,11 @@ export function useTripEndpoints(initialEndpoints?: Endpoints) {
 
   function selectEndpoint({ label, lat, lng }: LabeledPosition): void {
     if (!editedName) return;
-    const endpoints = { origin, destination, [editedName]: { label, lat, lng } };
+    const endpoints = {
+      origin,
+      destination,
+      [editedName]: { label, lat, lng },
+    };
     setChosenEndpoints(endpoints);
     editEndpoint(endpoints.origin ? undefined : 'origin');
   }
@@ -52,7 +59,8 @@ export function useTripEndpoints(initialEndpoints?: Endpoints) {
     startsAtUserPosition: origin?.label === positionLabel,
     editedName,
     isLocating: positionRequest.isPending,
-    positionFailure: positionStatus === 'available' ? undefined : positionStatus,
+    positionFailure:
+      positionStatus === 'available' ? undefined : positionStatus,
     editEndpoint,
     selectEndpoint,
     selectUserPosition,

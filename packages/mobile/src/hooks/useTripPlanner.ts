@@ -19,7 +19,9 @@ export function useTripPlanner(savedTrip?: SavedTrip) {
   const endpoints = useTripEndpoints(savedTrip?.legs[0]);
   const { vehicles, defaultVehicle } = useVehicles();
   const [vehicleId, setVehicleId] = useState(savedTrip?.vehicleId);
-  const [isReturnTrip, setIsReturnTrip] = useState(savedTrip?.legs.length === 2);
+  const [isReturnTrip, setIsReturnTrip] = useState(
+    savedTrip?.legs.length === 2
+  );
   const [prefersTollFree, setPrefersTollFree] = useState(
     savedTrip?.legs[0].avoidTolls ?? false
   );

@@ -22,7 +22,11 @@ function fetchTripLegs(
   signal: AbortSignal
 ): Promise<TripLegs> {
   const { origin, destination } = request;
-  const returnRequest = { ...request, origin: destination, destination: origin };
+  const returnRequest = {
+    ...request,
+    origin: destination,
+    destination: origin,
+  };
   return Promise.all([
     fetchTripPlan(request, signal),
     ...(isReturnTrip ? [fetchTripPlan(returnRequest, signal)] : []),
@@ -42,7 +46,9 @@ export function useTripLegs(
 
   return useQuery({
     queryKey: ['tripLegs', request],
-    queryFn: request ? ({ signal }) => fetchTripLegs(request, signal) : skipToken,
+    queryFn: request
+      ? ({ signal }) => fetchTripLegs(request, signal)
+      : skipToken,
     staleTime: TRIP_STALE_TIME_MS,
     select: ([outboundLeg, ...returnLegs]): TripLegs => [
       applyUnitPrice(outboundLeg),
@@ -60,7 +66,9 @@ export function useTripStops(leg: TripPlan | undefined) {
   );
   return useQuery({
     queryKey: ['tripStops', request],
-    queryFn: request ? ({ signal }) => fetchTripStops(request, signal) : skipToken,
+    queryFn: request
+      ? ({ signal }) => fetchTripStops(request, signal)
+      : skipToken,
     staleTime: TRIP_STALE_TIME_MS,
   });
 }

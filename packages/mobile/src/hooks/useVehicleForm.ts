@@ -38,12 +38,20 @@ export function useVehicleForm(vehicleId: string | undefined) {
       isDefault: false,
       ...vehicle,
       plate: vehicle?.plate ?? '',
-      consumptionPer100: vehicle ? formatNumber(vehicle.consumptionPer100, 3) : '',
+      consumptionPer100: vehicle
+        ? formatNumber(vehicle.consumptionPer100, 3)
+        : '',
     },
   });
   const closeScreen = useDiscardGuard(formState.isDirty);
-  const saving = useMutation({ mutationFn: saveVehicle, onSuccess: closeScreen });
-  const deletion = useMutation({ mutationFn: deleteVehicle, onSuccess: closeScreen });
+  const saving = useMutation({
+    mutationFn: saveVehicle,
+    onSuccess: closeScreen,
+  });
+  const deletion = useMutation({
+    mutationFn: deleteVehicle,
+    onSuccess: closeScreen,
+  });
 
   async function confirmDeletion({ id, name }: Vehicle): Promise<void> {
     const isConfirmed = await getDevice().requestConfirmation({

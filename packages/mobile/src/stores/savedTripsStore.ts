@@ -34,7 +34,9 @@ const legSchema = yup.object({
   distanceKm: numberSchema,
   durationMin: numberSchema,
   tollSections: yup
-    .array(yup.object({ name: textSchema, amountCents: numberSchema.nullable() }))
+    .array(
+      yup.object({ name: textSchema, amountCents: numberSchema.nullable() })
+    )
     .required(),
   tollCents: numberSchema,
   tollsComplete: yup.boolean().required(),

@@ -15,23 +15,36 @@ interface CostBreakdownProps {
   onPriceEdit?: () => void;
 }
 
-export default function CostBreakdown({ legs, onPriceEdit }: CostBreakdownProps) {
+export default function CostBreakdown({
+  legs,
+  onPriceEdit,
+}: CostBreakdownProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatLength } = useTripFormatters();
 
   function getLegTitle(leg: TripPlan, index: number): string {
     if (legs.length === 1) return t('trips.costs.title');
-    const direction = t(index === 0 ? 'trips.costs.outbound' : 'trips.costs.inbound');
+    const direction = t(
+      index === 0 ? 'trips.costs.outbound' : 'trips.costs.inbound'
+    );
     return `${direction} · ${formatLength(sumTripLegs([leg]))}`;
   }
 
   return (
     <>
       {legs.map((leg, index) => (
-        <LegCosts key={index} title={getLegTitle(leg, index)} leg={leg} onPriceEdit={onPriceEdit} />
+        <LegCosts
+          key={index}
+          title={getLegTitle(leg, index)}
+          leg={leg}
+          onPriceEdit={onPriceEdit}
+        />
       ))}
-      <View accessible style={[styles.total, { borderTopColor: colors.hairline }]}>
+      <View
+        accessible
+        style={[styles.total, { borderTopColor: colors.hairline }]}
+      >
         <AppText variant="heading">{t('trips.costs.total')}</AppText>
         <TotalAmount totals={sumTripLegs(legs)} />
       </View>

@@ -16,7 +16,13 @@ interface CostRowProps {
   onEdit?: () => void;
 }
 
-export default function CostRow({ icon, title, details, amount, onEdit }: CostRowProps) {
+export default function CostRow({
+  icon,
+  title,
+  details,
+  amount,
+  onEdit,
+}: CostRowProps) {
   const content = (
     <>
       <Icon icon={icon} color="secondary" />
@@ -28,7 +34,11 @@ export default function CostRow({ icon, title, details, amount, onEdit }: CostRo
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" color={onEdit ? 'action' : 'secondary'} style={styles.details}>
+          <AppText
+            variant="caption"
+            color={onEdit ? 'action' : 'secondary'}
+            style={styles.details}
+          >
             {details}
           </AppText>
           {onEdit && <Icon icon={Pencil} color="action" size={14} />}
@@ -45,7 +55,12 @@ export default function CostRow({ icon, title, details, amount, onEdit }: CostRo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.m, paddingTop: spacing.m, paddingBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.m,
+    paddingTop: spacing.m,
+    paddingBottom: spacing.xs,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   fill: { flex: 1 },
   details: { flexShrink: 1 },

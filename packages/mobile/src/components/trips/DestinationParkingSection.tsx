@@ -35,7 +35,11 @@ export default function DestinationParkingSection({
           key={id}
           icon={ICON_BY_PLACE_KIND[kind]}
           title={name}
-          subtitle={t(kind === 'car_park' ? 'trips.parking.tagAccepted' : 'trips.parking.reservable')}
+          subtitle={t(
+            kind === 'car_park'
+              ? 'trips.parking.tagAccepted'
+              : 'trips.parking.reservable'
+          )}
           value={formatDistance(distanceM)}
           onPress={() => navigation.navigate('PlaceDetail', { placeId: id })}
         />

@@ -13,7 +13,13 @@ export default function EndpointMarker({ name }: EndpointMarkerProps) {
   const { colors } = useTheme();
   const borderColor = name === 'origin' ? colors.action : colors.text;
   return (
-    <View style={[styles.mark, styles[name], { backgroundColor: colors.page, borderColor }]} />
+    <View
+      style={[
+        styles.mark,
+        styles[name],
+        { backgroundColor: colors.page, borderColor },
+      ]}
+    />
   );
 }
 

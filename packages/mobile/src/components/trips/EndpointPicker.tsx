@@ -12,7 +12,10 @@ interface EndpointPickerProps {
   endpoints: TripEndpoints;
 }
 
-export default function EndpointPicker({ name, endpoints }: EndpointPickerProps) {
+export default function EndpointPicker({
+  name,
+  endpoints,
+}: EndpointPickerProps) {
   const { t } = useTranslation();
   return (
     <DestinationPicker
@@ -27,7 +30,9 @@ export default function EndpointPicker({ name, endpoints }: EndpointPickerProps)
       }
       onCancel={() => endpoints.editEndpoint(undefined)}
     >
-      {endpoints.positionFailure && <PositionFailureBanner failure={endpoints.positionFailure} />}
+      {endpoints.positionFailure && (
+        <PositionFailureBanner failure={endpoints.positionFailure} />
+      )}
       <ListRow
         icon={LocateFixed}
         title={t('trips.plan.myPosition')}

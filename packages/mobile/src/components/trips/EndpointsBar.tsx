@@ -9,7 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import type { EndpointName } from '../../hooks/useTripEndpoints';
-import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/theme';
+import {
+  FLOATING_SHADOW,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme/theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
@@ -25,7 +30,11 @@ interface EndpointsBarProps {
   onSwap?: () => void;
 }
 
-export default function EndpointsBar({ endpoints, onEdit, onSwap }: EndpointsBarProps) {
+export default function EndpointsBar({
+  endpoints,
+  onEdit,
+  onSwap,
+}: EndpointsBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -37,7 +46,11 @@ export default function EndpointsBar({ endpoints, onEdit, onSwap }: EndpointsBar
     const content = (
       <>
         <EndpointMarker name={name} />
-        <AppText color={label ? 'text' : 'secondary'} numberOfLines={1} style={styles.fill}>
+        <AppText
+          color={label ? 'text' : 'secondary'}
+          numberOfLines={1}
+          style={styles.fill}
+        >
           {label ?? role}
         </AppText>
       </>
@@ -56,13 +69,23 @@ export default function EndpointsBar({ endpoints, onEdit, onSwap }: EndpointsBar
 
   return (
     <View style={[styles.bar, { top, backgroundColor: colors.card }]}>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
       <View style={styles.endpoints}>
         {renderEndpoint('origin')}
         <View style={[styles.divider, { backgroundColor: colors.hairline }]} />
         {renderEndpoint('destination')}
       </View>
-      {onSwap && <IconButton icon={ArrowUpDown} label={t('trips.plan.swap')} onPress={onSwap} />}
+      {onSwap && (
+        <IconButton
+          icon={ArrowUpDown}
+          label={t('trips.plan.swap')}
+          onPress={onSwap}
+        />
+      )}
     </View>
   );
 }
@@ -80,7 +103,12 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   endpoints: { flex: 1, marginRight: spacing.s },
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+  },
   divider: { height: StyleSheet.hairlineWidth, marginLeft: spacing.xl },
   fill: { flex: 1 },
 });

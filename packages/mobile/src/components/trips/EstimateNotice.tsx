@@ -11,7 +11,10 @@ export default function EstimateNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate('VehicleForm')} style={styles.notice}>
+    <Touchable
+      onPress={() => navigation.navigate('VehicleForm')}
+      style={styles.notice}
+    >
       <AppText variant="caption" color="secondary">
         {t('trips.plan.estimateNotice')}
       </AppText>

@@ -20,13 +20,15 @@ interface LegCostsProps {
 
 export default function LegCosts({ title, leg, onPriceEdit }: LegCostsProps) {
   const { t } = useTranslation();
-  const { formatToll, formatMoney, formatNumber, formatDate, language } = useTripFormatters();
+  const { formatToll, formatMoney, formatNumber, formatDate, language } =
+    useTripFormatters();
   const { vehicleClass, fuel, consumptionPer100 } = leg.vehicle;
   const isElectric = fuel === 'electric';
 
   const tollDetails = [
     t('trips.costs.vehicleClass', { vehicleClass }),
-    leg.tariffDate && t('trips.costs.tariffDate', { date: formatDate(leg.tariffDate) }),
+    leg.tariffDate &&
+      t('trips.costs.tariffDate', { date: formatDate(leg.tariffDate) }),
   ];
   const energyDetails = [
     t('trips.costs.quantityAtPrice', {

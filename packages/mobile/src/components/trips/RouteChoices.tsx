@@ -16,9 +16,13 @@ interface RouteChoicesProps {
   fastestLegs: TripLegs;
 }
 
-export default function RouteChoices({ planner, fastestLegs }: RouteChoicesProps) {
+export default function RouteChoices({
+  planner,
+  fastestLegs,
+}: RouteChoicesProps) {
   const { t } = useTranslation();
-  const { formatLength, formatLabeledToll, formatDifference } = useTripFormatters();
+  const { formatLength, formatLabeledToll, formatDifference } =
+    useTripFormatters();
   const { tollFreeQuery, isTollFreeSelected } = planner;
   const fastest = sumTripLegs(fastestLegs);
   const tollFree = tollFreeQuery.data && sumTripLegs(tollFreeQuery.data);
@@ -30,11 +34,15 @@ export default function RouteChoices({ planner, fastestLegs }: RouteChoicesProps
 
   function describeTollFreeRoute(): string {
     if (tollFree) {
-      return tollFree.tollStatus === 'none' ? formatLength(tollFree) : describeRoute(tollFree);
+      return tollFree.tollStatus === 'none'
+        ? formatLength(tollFree)
+        : describeRoute(tollFree);
     }
     if (hasNoTollFreeRoute) return t('trips.options.noTollFreeRoute');
     return t(
-      tollFreeQuery.isError ? 'trips.options.tollFreeFailed' : 'trips.options.tollFreeLoading'
+      tollFreeQuery.isError
+        ? 'trips.options.tollFreeFailed'
+        : 'trips.options.tollFreeLoading'
     );
   }
 

@@ -21,7 +21,11 @@ interface SavedTripDetailsProps {
   onDelete: () => void;
 }
 
-export default function SavedTripDetails({ trip, onUpdate, onDelete }: SavedTripDetailsProps) {
+export default function SavedTripDetails({
+  trip,
+  onUpdate,
+  onDelete,
+}: SavedTripDetailsProps) {
   const { t } = useTranslation();
   const { formatLength, formatVehicle, formatDate } = useTripFormatters();
   const [outboundLeg] = trip.legs;
@@ -35,18 +39,28 @@ export default function SavedTripDetails({ trip, onUpdate, onDelete }: SavedTrip
             {formatLength(totals)}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {outboundLeg.isEstimate ? t('trips.plan.estimateNotice') : formatVehicle(outboundLeg.vehicle)}
+            {outboundLeg.isEstimate
+              ? t('trips.plan.estimateNotice')
+              : formatVehicle(outboundLeg.vehicle)}
           </AppText>
         </View>
         <TotalAmount totals={totals} />
       </View>
-      <Button icon={Navigation} label={t('trips.plan.navigate')} onPress={() => openNavigation(outboundLeg)} />
+      <Button
+        icon={Navigation}
+        label={t('trips.plan.navigate')}
+        onPress={() => openNavigation(outboundLeg)}
+      />
       <Banner
         message={t('trips.saved.savedOn', { date: formatDate(trip.savedAt) })}
         action={{ label: t('trips.saved.update'), onPress: onUpdate }}
       />
       <CostBreakdown legs={trip.legs} />
-      <Button variant="destructive" label={t('trips.saved.delete')} onPress={onDelete} />
+      <Button
+        variant="destructive"
+        label={t('trips.saved.delete')}
+        onPress={onDelete}
+      />
     </SheetScrollView>
   );
 }

@@ -21,9 +21,16 @@ export default function SavedTripsSection() {
     const [{ origin, destination, avoidTolls }] = trip.legs;
     const totals = sumTripLegs(trip.legs);
     const arrow = trip.legs.length > 1 ? '⇄' : '→';
-    const details = [formatLength(totals), avoidTolls && t('trips.options.tollFree')];
+    const details = [
+      formatLength(totals),
+      avoidTolls && t('trips.options.tollFree'),
+    ];
     return (
-      <SwipeRow key={trip.id} actionLabel={t('common.delete')} onAction={() => deleteTripWithUndo(trip)}>
+      <SwipeRow
+        key={trip.id}
+        actionLabel={t('common.delete')}
+        onAction={() => deleteTripWithUndo(trip)}
+      >
         <ListRow
           title={`${origin.label} ${arrow} ${destination.label}`}
           subtitle={details.filter(Boolean).join(' · ')}
@@ -36,7 +43,9 @@ export default function SavedTripsSection() {
 
   return (
     <Section title={t('trips.saved.title')} hasGap={trips.length === 0}>
-      {trips.length === 0 && <AppText color="secondary">{t('trips.saved.empty')}</AppText>}
+      {trips.length === 0 && (
+        <AppText color="secondary">{t('trips.saved.empty')}</AppText>
+      )}
       {trips.map(renderTrip)}
     </Section>
   );

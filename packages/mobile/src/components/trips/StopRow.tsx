@@ -32,7 +32,9 @@ export default function StopRow({ stop }: StopRowProps) {
       {stop.savingMilliEuro !== null && (
         <StatusLabel
           tone="success"
-          label={t('trips.stops.saving', { amount: formatFuelPrice(stop.savingMilliEuro, language) })}
+          label={t('trips.stops.saving', {
+            amount: formatFuelPrice(stop.savingMilliEuro, language),
+          })}
         />
       )}
     </ListRow>

@@ -19,7 +19,11 @@ export default function StopsSection({ query, isElectric }: StopsSectionProps) {
   const { t } = useTranslation();
   const { language } = useFormatters();
 
-  function getCaption({ items, grade, motorwayPriceMilliEuro }: TripStopsResponse): string {
+  function getCaption({
+    items,
+    grade,
+    motorwayPriceMilliEuro,
+  }: TripStopsResponse): string {
     if (items.length === 0) {
       return t(isElectric ? 'trips.stops.noCharger' : 'trips.stops.noStation');
     }
@@ -33,7 +37,11 @@ export default function StopsSection({ query, isElectric }: StopsSectionProps) {
   }
 
   return (
-    <Section title={t(isElectric ? 'trips.stops.chargersTitle' : 'trips.stops.fuelTitle')}>
+    <Section
+      title={t(
+        isElectric ? 'trips.stops.chargersTitle' : 'trips.stops.fuelTitle'
+      )}
+    >
       <QueryView query={query}>
         {stops => (
           <>

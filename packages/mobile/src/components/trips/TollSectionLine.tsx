@@ -12,12 +12,17 @@ interface TollSectionLineProps {
   section: TollSection;
 }
 
-export default function TollSectionLine({ section: { name, amountCents } }: TollSectionLineProps) {
+export default function TollSectionLine({
+  section: { name, amountCents },
+}: TollSectionLineProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney } = useFormatters();
   return (
-    <View accessible style={[styles.line, { borderLeftColor: colors.hairline }]}>
+    <View
+      accessible
+      style={[styles.line, { borderLeftColor: colors.hairline }]}
+    >
       <AppText variant="label" color="secondary" style={styles.name}>
         {name || t('trips.costs.unnamedSection')}
       </AppText>

@@ -40,7 +40,12 @@ export default function TripActions({ planner, legs }: TripActionsProps) {
         onPress={saveTrip}
         style={styles.button}
       />
-      <Button icon={Navigation} label={t('trips.plan.navigate')} onPress={startNavigation} style={styles.button} />
+      <Button
+        icon={Navigation}
+        label={t('trips.plan.navigate')}
+        onPress={startNavigation}
+        style={styles.button}
+      />
     </View>
   );
 }

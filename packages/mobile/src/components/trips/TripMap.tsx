@@ -4,9 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { LabeledPosition, TripStop } from '@voiela/shared';
 import { useEffect, useMemo, useRef } from 'react';
 import { getDevice } from '../../context/deviceServices';
-import type { MapHandle, MapMarker, MapViewProps } from '../../context/deviceViews';
+import type {
+  MapHandle,
+  MapMarker,
+  MapViewProps,
+} from '../../context/deviceViews';
 import { useTheme } from '../../context/ThemeContext';
-import { COUNTRY_BOUNDS, expandBounds, getEnclosingBounds } from '../../helpers/mapBounds';
+import {
+  COUNTRY_BOUNDS,
+  expandBounds,
+  getEnclosingBounds,
+} from '../../helpers/mapBounds';
 import { decodeRoute } from '../../helpers/routeShapes';
 import { pickSpacedStops } from '../../helpers/tripStops';
 import type { EndpointName } from '../../hooks/useTripEndpoints';
@@ -41,8 +49,18 @@ export default function TripMap({
   const lines = useMemo(
     () =>
       [
-        { id: 'alternative', points: decodeRoute(alternativePolyline), color: colors.secondary, width: 3 },
-        { id: 'route', points: decodeRoute(polyline), color: colors.action, width: 4 },
+        {
+          id: 'alternative',
+          points: decodeRoute(alternativePolyline),
+          color: colors.secondary,
+          width: 3,
+        },
+        {
+          id: 'route',
+          points: decodeRoute(polyline),
+          color: colors.action,
+          width: 4,
+        },
       ].filter(line => line.points.length > 0),
     [polyline, alternativePolyline, colors]
   );
@@ -56,19 +74,21 @@ export default function TripMap({
     if (routeBounds) mapRef.current?.fitBounds(routeBounds);
   }, [routeBounds]);
 
-  const endpointMarkers = (['origin', 'destination'] as const).flatMap((name): MapMarker[] => {
-    const position = endpoints[name];
-    if (!position) return [];
-    return [
-      {
-        id: name,
-        position,
-        accessibilityLabel: position.label,
-        content: <EndpointMarker name={name} />,
-        contentKey: colorScheme,
-      },
-    ];
-  });
+  const endpointMarkers = (['origin', 'destination'] as const).flatMap(
+    (name): MapMarker[] => {
+      const position = endpoints[name];
+      if (!position) return [];
+      return [
+        {
+          id: name,
+          position,
+          accessibilityLabel: position.label,
+          content: <EndpointMarker name={name} />,
+          contentKey: colorScheme,
+        },
+      ];
+    }
+  );
   const stopMarkers = pickSpacedStops(
     stops,
     endpointMarkers.map(marker => marker.position)
@@ -78,7 +98,12 @@ export default function TripMap({
       id: stop.id,
       position: stop,
       accessibilityLabel: `${stop.name}, ${label}`,
-      content: <PillPin label={label} tone={stop.savingMilliEuro ? 'success' : 'text'} />,
+      content: (
+        <PillPin
+          label={label}
+          tone={stop.savingMilliEuro ? 'success' : 'text'}
+        />
+      ),
       contentKey: [label, stop.savingMilliEuro, colorScheme].join(),
     };
   });

@@ -19,7 +19,10 @@ interface TripOverviewProps {
   onPriceEdit: () => void;
 }
 
-export default function TripOverview({ planner, onPriceEdit }: TripOverviewProps) {
+export default function TripOverview({
+  planner,
+  onPriceEdit,
+}: TripOverviewProps) {
   const { t } = useTranslation();
   const { origin, destination, editEndpoint } = planner.endpoints;
 
@@ -31,7 +34,10 @@ export default function TripOverview({ planner, onPriceEdit }: TripOverviewProps
           {t('trips.plan.title')}
         </AppText>
         <AppText color="secondary">{t('trips.plan.intro')}</AppText>
-        <Button label={t(`trips.plan.choose.${missingName}`)} onPress={() => editEndpoint(missingName)} />
+        <Button
+          label={t(`trips.plan.choose.${missingName}`)}
+          onPress={() => editEndpoint(missingName)}
+        />
         <TripOptionChips planner={planner} />
       </SheetScrollView>
     );
@@ -44,7 +50,10 @@ export default function TripOverview({ planner, onPriceEdit }: TripOverviewProps
         <RouteChoices planner={planner} fastestLegs={fastestLegs} />
         <TripActions planner={planner} legs={legs} />
         <CostBreakdown legs={legs} onPriceEdit={onPriceEdit} />
-        <StopsSection query={planner.stopsQuery} isElectric={legs[0].vehicle.fuel === 'electric'} />
+        <StopsSection
+          query={planner.stopsQuery}
+          isElectric={legs[0].vehicle.fuel === 'electric'}
+        />
         <DestinationParkingSection destination={legs[0].destination} />
       </>
     );

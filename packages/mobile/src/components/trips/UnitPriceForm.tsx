@@ -1,7 +1,11 @@
 // Replaces the price of fuel or electricity with the user's own.
 
 import { yupResolver } from '@hookform/resolvers/yup';
-import { decimalSchema, MAX_UNIT_PRICE_MILLI_EURO, type TripPlan } from '@voiela/shared';
+import {
+  decimalSchema,
+  MAX_UNIT_PRICE_MILLI_EURO,
+  type TripPlan,
+} from '@voiela/shared';
 import { useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
@@ -15,7 +19,10 @@ import SheetScrollView from './SheetScrollView';
 // The form holds the price as typed; the schema casts it to a number.
 const resolver = yupResolver(
   yup.object({
-    priceEuros: decimalSchema.required().min(0).max(MAX_UNIT_PRICE_MILLI_EURO / 1000),
+    priceEuros: decimalSchema
+      .required()
+      .min(0)
+      .max(MAX_UNIT_PRICE_MILLI_EURO / 1000),
   })
 ) as Resolver<{ priceEuros: string | number }, unknown, { priceEuros: number }>;
 
@@ -26,15 +33,23 @@ interface UnitPriceFormProps {
   onCancel: () => void;
 }
 
-export default function UnitPriceForm({ leg, onSubmit, onCancel }: UnitPriceFormProps) {
+export default function UnitPriceForm({
+  leg,
+  onSubmit,
+  onCancel,
+}: UnitPriceFormProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { control, handleSubmit } = useForm({
     resolver,
-    defaultValues: { priceEuros: formatNumber(leg.unitPriceMilliEuro / 1000, 3) },
+    defaultValues: {
+      priceEuros: formatNumber(leg.unitPriceMilliEuro / 1000, 3),
+    },
   });
   const submitForm = () =>
-    void handleSubmit(({ priceEuros }) => onSubmit(Math.round(priceEuros * 1000)))();
+    void handleSubmit(({ priceEuros }) =>
+      onSubmit(Math.round(priceEuros * 1000))
+    )();
 
   return (
     <SheetScrollView>
@@ -46,13 +61,19 @@ export default function UnitPriceForm({ leg, onSubmit, onCancel }: UnitPriceForm
         selectTextOnFocus
         control={control}
         name="priceEuros"
-        label={t('trips.price.label', { unit: getEnergyUnit(leg.vehicle.fuel) })}
+        label={t('trips.price.label', {
+          unit: getEnergyUnit(leg.vehicle.fuel),
+        })}
         inputMode="decimal"
         onSubmitEditing={submitForm}
       />
       <Button label={t('trips.price.apply')} onPress={submitForm} />
       {leg.unitPriceSource === 'user' && (
-        <Button variant="secondary" label={t('trips.price.reset')} onPress={() => onSubmit(undefined)} />
+        <Button
+          variant="secondary"
+          label={t('trips.price.reset')}
+          onPress={() => onSubmit(undefined)}
+        />
       )}
       <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
     </SheetScrollView>

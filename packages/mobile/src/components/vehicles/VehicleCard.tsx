@@ -34,7 +34,10 @@ export default function VehicleCard({ vehicle, onPress }: VehicleCardProps) {
           <StatusLabel label={t('trips.vehicles.default')} tone="action" />
         )}
       </View>
-      <VehiclePicture vehicleClass={vehicle.vehicleClass} isHighlighted={vehicle.isDefault} />
+      <VehiclePicture
+        vehicleClass={vehicle.vehicleClass}
+        isHighlighted={vehicle.isDefault}
+      />
     </Card>
   );
 }

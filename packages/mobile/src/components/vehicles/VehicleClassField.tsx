@@ -13,7 +13,10 @@ interface VehicleClassFieldProps {
   onChange: (vehicleClass: VehicleClass) => void;
 }
 
-export default function VehicleClassField({ value, onChange }: VehicleClassFieldProps) {
+export default function VehicleClassField({
+  value,
+  onChange,
+}: VehicleClassFieldProps) {
   const { t } = useTranslation();
   const label = t('trips.vehicles.vehicleClass');
   return (
@@ -22,10 +25,13 @@ export default function VehicleClassField({ value, onChange }: VehicleClassField
       {VEHICLE_CLASSES.map(vehicleClass => (
         <ChoiceCard
           key={vehicleClass}
-          title={`${vehicleClass} · ${t(`trips.classes.${vehicleClass}.name`)}`}
-          subtitle={t(`trips.classes.${vehicleClass}.rule`)}
+          title={`${vehicleClass} · ${t(`trips.classes.class${vehicleClass}.name`)}`}
+          subtitle={t(`trips.classes.class${vehicleClass}.rule`)}
           trailing={
-            <VehiclePicture vehicleClass={vehicleClass} isHighlighted={vehicleClass === value} />
+            <VehiclePicture
+              vehicleClass={vehicleClass}
+              isHighlighted={vehicleClass === value}
+            />
           }
           isSelected={vehicleClass === value}
           onPress={() => onChange(vehicleClass)}

@@ -23,7 +23,8 @@ const DRAWING_BY_CLASS: Record<VehicleClass, Drawing> = {
   },
   2: {
     body: 'M3 40v-22q0-7 7-7h23q8 0 9 9l1 20zM43 38h6M49 40v-6q0-3 2-4l4-8q1-2 4-2h15q3 0 5 2l6 7l6 2q3 1 3 4v5z',
-    windows: 'M8 18h15v8h-15zM28 18h8v16h-8zM55.5 29l3-6h8v6zM69 23h6.5l5 6h-11.5z',
+    windows:
+      'M8 18h15v8h-15zM28 18h8v16h-8zM55.5 29l3-6h8v6zM69 23h6.5l5 6h-11.5z',
     wheelXs: [19, 58, 85],
   },
   3: {
@@ -54,16 +55,31 @@ export default function VehiclePicture({
   isHighlighted = false,
 }: VehiclePictureProps) {
   const { colors } = useTheme();
-  const { body, windows, wheelXs, wheelRadius = WHEEL_RADIUS } =
-    DRAWING_BY_CLASS[vehicleClass];
+  const {
+    body,
+    windows,
+    wheelXs,
+    wheelRadius = WHEEL_RADIUS,
+  } = DRAWING_BY_CLASS[vehicleClass];
   const lineColor = isHighlighted ? colors.action : colors.secondary;
   return (
     <View aria-hidden>
       <Svg width={84} height={42} viewBox="0 0 96 48">
-        <G fill={colors.page} stroke={lineColor} strokeWidth={1.8} strokeLinejoin="round" strokeLinecap="round">
+        <G
+          fill={colors.page}
+          stroke={lineColor}
+          strokeWidth={1.8}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        >
           <Path d={body} />
           {wheelXs.map(x => (
-            <Circle key={x} cx={x} cy={GROUND_Y - wheelRadius} r={wheelRadius} />
+            <Circle
+              key={x}
+              cx={x}
+              cy={GROUND_Y - wheelRadius}
+              r={wheelRadius}
+            />
           ))}
         </G>
         <Path d={windows} fill={lineColor} opacity={0.35} />

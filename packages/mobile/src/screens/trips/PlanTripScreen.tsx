@@ -13,7 +13,9 @@ import { useMapSheet, type SheetStop } from '../../hooks/useMapSheet';
 import { useSavedTrip } from '../../hooks/useSavedTrips';
 import { useTripPlanner } from '../../hooks/useTripPlanner';
 
-type PlanTripScreenProps = StaticScreenProps<{ savedTripId: string } | undefined>;
+type PlanTripScreenProps = StaticScreenProps<
+  { savedTripId: string } | undefined
+>;
 
 export default function PlanTripScreen({ route }: PlanTripScreenProps) {
   const planner = useTripPlanner(useSavedTrip(route.params?.savedTripId));
@@ -39,10 +41,18 @@ export default function PlanTripScreen({ route }: PlanTripScreenProps) {
 
   function renderSheetContent() {
     if (endpoints.editedName) {
-      return <EndpointPicker name={endpoints.editedName} endpoints={endpoints} />;
+      return (
+        <EndpointPicker name={endpoints.editedName} endpoints={endpoints} />
+      );
     }
     if (isEditingPrice && legs) {
-      return <UnitPriceForm leg={legs[0]} onSubmit={applyPrice} onCancel={() => setIsEditingPrice(false)} />;
+      return (
+        <UnitPriceForm
+          leg={legs[0]}
+          onSubmit={applyPrice}
+          onCancel={() => setIsEditingPrice(false)}
+        />
+      );
     }
     return <TripOverview planner={planner} onPriceEdit={editPrice} />;
   }
@@ -56,8 +66,15 @@ export default function PlanTripScreen({ route }: PlanTripScreenProps) {
         stops={planner.stopsQuery.data?.items}
         padding={sheet.mapPadding}
       />
-      <EndpointsBar endpoints={endpoints} onEdit={endpoints.editEndpoint} onSwap={endpoints.swapEndpoints} />
-      <MapSheet stop={endpoints.editedName ? 'expanded' : sheet.stop} onStopChange={changeStop}>
+      <EndpointsBar
+        endpoints={endpoints}
+        onEdit={endpoints.editEndpoint}
+        onSwap={endpoints.swapEndpoints}
+      />
+      <MapSheet
+        stop={endpoints.editedName ? 'expanded' : sheet.stop}
+        onStopChange={changeStop}
+      >
         {renderSheetContent()}
       </MapSheet>
     </View>

@@ -1,6 +1,10 @@
 // A saved trip. It needs no network.
 
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapSheet from '../../components/map/MapSheet';
@@ -21,7 +25,9 @@ export default function SavedTripScreen({ route }: SavedTripScreenProps) {
   if (!trip) return null;
 
   const updateTrip = () =>
-    navigation.dispatch(StackActions.replace('PlanTrip', { savedTripId: trip.id }));
+    navigation.dispatch(
+      StackActions.replace('PlanTrip', { savedTripId: trip.id })
+    );
 
   const deleteTrip = () => {
     navigation.goBack();
@@ -31,10 +37,18 @@ export default function SavedTripScreen({ route }: SavedTripScreenProps) {
   const [outboundLeg] = trip.legs;
   return (
     <View onLayout={sheet.onLayout} style={styles.screen}>
-      <TripMap endpoints={outboundLeg} polyline={outboundLeg.polyline} padding={sheet.mapPadding} />
+      <TripMap
+        endpoints={outboundLeg}
+        polyline={outboundLeg.polyline}
+        padding={sheet.mapPadding}
+      />
       <EndpointsBar endpoints={outboundLeg} />
       <MapSheet stop={sheet.stop} onStopChange={sheet.setStop}>
-        <SavedTripDetails trip={trip} onUpdate={updateTrip} onDelete={deleteTrip} />
+        <SavedTripDetails
+          trip={trip}
+          onUpdate={updateTrip}
+          onDelete={deleteTrip}
+        />
       </MapSheet>
     </View>
   );

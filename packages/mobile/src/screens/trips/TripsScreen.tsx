@@ -1,7 +1,25 @@
+// The Trips tab.
+
+import { useNavigation } from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
 import Screen from '../../components/Screen';
+import SavedTripsSection from '../../components/trips/SavedTripsSection';
+import VehiclesSection from '../../components/vehicles/VehiclesSection';
 
 export default function TripsScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.Trips')}>{null}</Screen>;
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('tabs.Trips')}>
+      <Button
+        icon={Route}
+        label={t('trips.plan.title')}
+        onPress={() => navigation.navigate('PlanTrip')}
+      />
+      <SavedTripsSection />
+      <VehiclesSection />
+    </Screen>
+  );
 }

@@ -15,7 +15,9 @@ import VehicleClassField from '../../components/vehicles/VehicleClassField';
 import { getEnergyUnit } from '../../helpers/tripDisplay';
 import { useVehicleForm } from '../../hooks/useVehicleForm';
 
-type VehicleFormScreenProps = StaticScreenProps<{ vehicleId: string } | undefined>;
+type VehicleFormScreenProps = StaticScreenProps<
+  { vehicleId: string } | undefined
+>;
 
 export default function VehicleFormScreen({ route }: VehicleFormScreenProps) {
   const { t } = useTranslation();
@@ -24,19 +26,34 @@ export default function VehicleFormScreen({ route }: VehicleFormScreenProps) {
 
   return (
     <Screen
-      title={t(route.params ? 'trips.vehicles.editTitle' : 'trips.vehicles.newTitle')}
+      title={t(
+        route.params ? 'trips.vehicles.editTitle' : 'trips.vehicles.newTitle'
+      )}
       footer={
         <>
-          {form.hasSaveFailed && <Banner tone="error" message={t('common.saveFailed')} />}
-          <Button label={t('common.save')} isLoading={form.isSaving} onPress={form.submitForm} />
+          {form.hasSaveFailed && (
+            <Banner tone="error" message={t('common.saveFailed')} />
+          )}
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSaving}
+            onPress={form.submitForm}
+          />
         </>
       }
     >
-      <FormField control={control} name="name" label={t('trips.vehicles.name')} autoCorrect={false} />
+      <FormField
+        control={control}
+        name="name"
+        label={t('trips.vehicles.name')}
+        autoCorrect={false}
+      />
       <Controller
         control={control}
         name="fuel"
-        render={({ field }) => <FuelField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <FuelField value={field.value} onChange={field.onChange} />
+        )}
       />
       <FormField
         control={control}
@@ -47,7 +64,9 @@ export default function VehicleFormScreen({ route }: VehicleFormScreenProps) {
       <Controller
         control={control}
         name="vehicleClass"
-        render={({ field }) => <VehicleClassField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <VehicleClassField value={field.value} onChange={field.onChange} />
+        )}
       />
       <FormField
         control={control}
@@ -75,7 +94,11 @@ export default function VehicleFormScreen({ route }: VehicleFormScreenProps) {
         />
       )}
       {form.requestDeletion && (
-        <Button variant="destructive" label={t('trips.vehicles.delete')} onPress={form.requestDeletion} />
+        <Button
+          variant="destructive"
+          label={t('trips.vehicles.delete')}
+          onPress={form.requestDeletion}
+        />
       )}
     </Screen>
   );

@@ -18,7 +18,10 @@ export default function VehiclesScreen() {
     <Screen
       title={t('trips.vehicles.title')}
       footer={
-        <Button label={t('trips.vehicles.add')} onPress={() => navigation.navigate('VehicleForm')} />
+        <Button
+          label={t('trips.vehicles.add')}
+          onPress={() => navigation.navigate('VehicleForm')}
+        />
       }
     >
       {vehicles.length === 0 && (
@@ -32,7 +35,9 @@ export default function VehiclesScreen() {
         <VehicleCard
           key={vehicle.id}
           vehicle={vehicle}
-          onPress={() => navigation.navigate('VehicleForm', { vehicleId: vehicle.id })}
+          onPress={() =>
+            navigation.navigate('VehicleForm', { vehicleId: vehicle.id })
+          }
         />
       ))}
     </Screen>
