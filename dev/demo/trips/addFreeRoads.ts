@@ -1,43 +1,42 @@
-// The demo's free roads: main roads between neighbouring hub towns, and a local
-// road from every other town to its hub.
+// The demo's free roads: main roads between neighbouring hub towns, and local
+// roads between all neighbouring towns.
 
 import type { TownSummary } from '@voiela/server/src/services/geocoding/towns/listTowns';
 import { computeDistanceM } from '@voiela/shared';
 import Delaunator from 'delaunator';
-import { buildCurve, findNearest, toPlanePoint } from './roadGeometry';
+import { buildCurve, toPlanePoint } from './roadGeometry';
 import type { RoadGraph } from './RoadGraph';
 
 /** About 16 km. */
 const HUB_SPACING_DEGREES = 0.145;
 /** Longer edges of the triangulation cross the sea or a border. */
 const MAX_ROAD_LENGTH_M = 50_000;
-const CURVE_AMPLITUDE = 0.04;
+const CURVE_AMPLITUDE = 0.06;
+const CURVE_POINT_COUNT = 7;
 
 /** `towns` is sorted largest first, so each hub is the largest of its area. */
-function groupByHub(towns: TownSummary[]): Map<TownSummary, TownSummary> {
+function pickHubs(towns: TownSummary[]): TownSummary[] {
   const hubs: TownSummary[] = [];
-  const hubByTown = new Map<TownSummary, TownSummary>();
   for (const town of towns) {
     const [x, y] = toPlanePoint(town);
-    const nearbyHubs = hubs.filter(
+    const isNearHub = hubs.some(
       hub =>
         Math.abs(hub.lat - y) < HUB_SPACING_DEGREES &&
-        Math.hypot(toPlanePoint(hub)[0] - x, hub.lat - y) < HUB_SPACING_DEGREES
+        Math.abs(toPlanePoint(hub)[0] - x) < HUB_SPACING_DEGREES
     );
-    if (nearbyHubs.length === 0) hubs.push(town);
-    hubByTown.set(town, nearbyHubs.length ? findNearest(nearbyHubs, town) : town);
+    if (!isNearHub) hubs.push(town);
   }
-  return hubByTown;
+  return hubs;
 }
 
 /** The Gabriel graph: Delaunay edges that face no obtuse angle. */
-function listNeighborPairs(hubs: TownSummary[]): [TownSummary, TownSummary][] {
-  const { triangles, halfedges } = new Delaunator(hubs.flatMap(toPlanePoint));
+function listNeighborPairs(towns: TownSummary[]): [TownSummary, TownSummary][] {
+  const { triangles, halfedges } = new Delaunator(towns.flatMap(toPlanePoint));
 
   function getCorners(edgeIndex: number) {
     const firstIndex = edgeIndex - (edgeIndex % 3);
     const [from, to, opposite] = [0, 1, 2].map(
-      step => hubs[triangles[firstIndex + ((edgeIndex + step) % 3)] ?? -1]
+      step => towns[triangles[firstIndex + ((edgeIndex + step) % 3)] ?? -1]
     );
     return from && to && opposite ? { from, to, opposite } : null;
   }
@@ -60,23 +59,21 @@ function listNeighborPairs(hubs: TownSummary[]): [TownSummary, TownSummary][] {
 }
 
 export function addFreeRoads(graph: RoadGraph, towns: TownSummary[]): void {
-  const hubByTown = groupByHub(towns);
-  for (const [from, to] of listNeighborPairs([...new Set(hubByTown.values())])) {
-    const curve = buildCurve(from, to, CURVE_AMPLITUDE, 5);
+  for (const [from, to] of listNeighborPairs(pickHubs(towns))) {
+    const curve = buildCurve(from, to, CURVE_AMPLITUDE, CURVE_POINT_COUNT);
     graph.addWay(
       [
         graph.getCenterNode(from),
         ...curve.map(point => graph.createNode(point)),
         graph.getCenterNode(to),
       ],
-      { highway: 'primary', maxspeed: '75' }
+      { highway: 'primary', maxspeed: '68' }
     );
   }
-  for (const [town, hub] of hubByTown) {
-    if (town === hub) continue;
-    graph.addWay([graph.getCenterNode(town), graph.getCenterNode(hub)], {
-      highway: 'secondary',
-      maxspeed: '60',
-    });
+  for (const pair of listNeighborPairs(towns)) {
+    graph.addWay(
+      pair.map(town => graph.getCenterNode(town)),
+      { highway: 'secondary', maxspeed: '50' }
+    );
   }
 }

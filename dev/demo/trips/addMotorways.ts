@@ -56,7 +56,7 @@ function addTollLeg(
   nodes: OsmNode[],
   freeTowns: Set<TownSummary>
 ): void {
-  const tags = { highway: 'motorway', ref: motorway.ref, maxspeed: '120' };
+  const tags = { highway: 'motorway', ref: motorway.ref, maxspeed: '112' };
   const tollNodes = [...nodes];
   for (const town of [from, to]) {
     const [junction, barrier] = tollNodes;
@@ -89,13 +89,16 @@ export function addMotorways(
     const { ref, isToll, barrier } = leg.motorway;
     const curveNodes = leg.curve.map(point => graph.createNode(point));
     const nodes = [getJunction(leg.from), ...curveNodes, getJunction(leg.to)];
-    if (isToll) addTollLeg(graph, leg, nodes, freeTowns);
-    else graph.addWay(nodes, { highway: 'motorway', ref, maxspeed: '110' });
-
+    const tags = { highway: 'motorway', ref, maxspeed: '100' };
     const [barrierNode] = curveNodes;
-    if (barrier && barrierNode) {
+    if (isToll) {
+      addTollLeg(graph, leg, nodes, freeTowns);
+    } else if (barrier && barrierNode) {
       const node = markAsBooth(barrierNode, barrier.name);
       barriers.push({ node, priceCents: barrier.priceCents });
+      graph.addWay(nodes, { ...tags, toll: 'yes' });
+    } else {
+      graph.addWay(nodes, tags);
     }
   }
   return barriers;

@@ -17,7 +17,10 @@ type EdgesByNode = Map<OsmNode, { node: OsmNode; lengthM: number }[]>;
 function indexTollEdges(ways: OsmWay[]): EdgesByNode {
   const edgesByNode: EdgesByNode = new Map();
   function addEdge(from: OsmNode, node: OsmNode, lengthM: number): void {
-    edgesByNode.set(from, [...(edgesByNode.get(from) ?? []), { node, lengthM }]);
+    edgesByNode.set(from, [
+      ...(edgesByNode.get(from) ?? []),
+      { node, lengthM },
+    ]);
   }
   for (const { nodes, tags } of ways) {
     const [first, last] = [nodes[0], nodes.at(-1)];
@@ -58,7 +61,13 @@ function getStationName({ id }: OsmNode): string {
 }
 
 function toStationRow(node: OsmNode, type: 'open' | 'close'): string[] {
-  return [getStationName(node), node.tags?.name ?? '', '', `[${node.id}]`, type];
+  return [
+    getStationName(node),
+    node.tags?.name ?? '',
+    '',
+    `[${node.id}]`,
+    type,
+  ];
 }
 
 export function buildDemoTolls(

@@ -38,7 +38,13 @@ export async function importDemoNetwork(context: ServerContext) {
   await Promise.all([
     runImport(context, 'roads', formatOsmXml(graph.ways)),
     withTollDirectory(buildDemoTolls(graph.ways, barriers), directory =>
-      runCommand(context, ['import', 'tolls', directory, '--valid-from', validFrom])
+      runCommand(context, [
+        'import',
+        'tolls',
+        directory,
+        '--valid-from',
+        validFrom,
+      ])
     ),
   ]);
   return graph.ways;

@@ -24,7 +24,12 @@ export async function importServiceAreas(
           brand: 'Octalis',
           street: `Autoroute ${motorway.ref}`,
           town: to.name,
-          pricesMilliEuro: { diesel, e10: diesel + 50, sp98: diesel + 160, lpg: diesel - 740 },
+          pricesMilliEuro: {
+            diesel,
+            e10: diesel + 50,
+            sp98: diesel + 160,
+            lpg: diesel - 740,
+          },
           updatedAt: context.getCurrentTime(),
           isOnMotorway: true,
         },

@@ -12,7 +12,7 @@ import { buildCurve, findNearest } from './roadGeometry';
 
 /** Puts a town's junction 1.3 km north of its centre. */
 const JUNCTION_OFFSET_DEGREES = 0.012;
-const CURVE_AMPLITUDE = 0.04;
+const CURVE_AMPLITUDE = 0.05;
 const CURVE_POINT_COUNT = 15;
 const VALHALLA_EARTH_RADIUS_M = 6_378_160;
 

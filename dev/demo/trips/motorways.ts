@@ -3,8 +3,9 @@
 export interface Motorway {
   ref: string;
   townNames: string[];
+  /** Priced by entry and exit. */
   isToll: boolean;
-  /** An open barrier on the first leg of an otherwise free motorway. */
+  /** An open barrier on each leg of a motorway that is not a closed system. */
   barrier?: { name: string; priceCents: number };
   /** Fixes the distance between the centres of the first and last towns. */
   lengthKm?: number;
@@ -19,7 +20,7 @@ const TOLL_COURSES = [
   'A7: Vienne, Roussillon, Valence, Montélimar, Bollène, Orange, Avignon, Cavaillon, Salon-de-Provence, Rognac',
   'A8: Aix-en-Provence, Brignoles, Le Luc, Le Muy, Fréjus, Cannes, Antibes, Nice, Menton',
   'A9: Orange, Remoulins, Nîmes, Lunel, Montpellier, Sète, Béziers, Narbonne, Sigean, Perpignan',
-  'A10: Les Ulis, Ablis, Artenay, Orléans, Blois, Tours, Châtellerault, Poitiers, Niort, Saintes, Mirambeau, Saint-André-de-Cubzac',
+  'A10: Les Ulis, Ablis, Artenay, Orléans, Blois, Tours, Châtellerault, Poitiers, Niort, Saintes, Mirambeau, Ambarès-et-Lagrave',
   'A11: Ablis, Chartres, La Ferté-Bernard, Le Mans, La Flèche, Angers, Ancenis-Saint-Géréon, Nantes',
   'A13: Pont-Audemer, Dozulé, Caen',
   'A16: Chambly, Beauvais, Amiens, Abbeville, Étaples, Boulogne-sur-Mer',
@@ -46,7 +47,7 @@ const TOLL_COURSES = [
   'A62: Bordeaux, Langon, Marmande, Agen, Castelsarrasin, Montauban, Toulouse',
   'A63: Bordeaux, Labouheyre, Castets, Bayonne, Hendaye',
   'A64: Bayonne, Orthez, Pau, Tarbes, Saint-Gaudens, Muret',
-  "A65: Langon, Bazas, Mont-de-Marsan, Aire-sur-l'Adour, Pau",
+  'A65: Langon, Bazas, Mont-de-Marsan, Pau',
   'A71: Orléans, Salbris, Vierzon, Bourges, Saint-Amand-Montrond, Montluçon, Gannat, Clermont-Ferrand',
   'A72: Feurs, Saint-Étienne',
   'A81: Le Mans, Laval, Vitré',
@@ -68,7 +69,7 @@ const FREE_COURSES = [
   'A7: Rognac, Marseille',
   'A8: Rognac, Aix-en-Provence',
   'A10: Paris, Les Ulis',
-  'A10: Saint-André-de-Cubzac, Bordeaux',
+  'A10: Ambarès-et-Lagrave, Bordeaux',
   'A16: Paris, Chambly',
   'A16: Boulogne-sur-Mer, Calais, Dunkerque',
   'A20: Vierzon, Châteauroux, Argenton-sur-Creuse, Limoges, Uzerche, Brive-la-Gaillarde',
@@ -84,10 +85,11 @@ const FREE_COURSES = [
   'A64: Muret, Toulouse',
   'A68: Toulouse, Gaillac, Albi',
   'A75: Clermont-Ferrand, Issoire, Saint-Flour, Marvejols, Millau',
+  'A75: La Cavalerie, Lodève, Pézenas, Béziers',
   'A84: Caen, Villers-Bocage, Avranches, Fougères, Rennes',
   'A750: Lodève, Gignac, Montpellier',
-  'E19: Valenciennes, Mons, Nivelles, Bruxelles, Anvers',
-  'E40: Dunkerque, Bruges, Gand, Bruxelles, Louvain, Liège',
+  'E19: Valenciennes, Mons, Nivelles, Bruxelles, Antwerpen',
+  'E40: Dunkerque, Brugge, Gent, Bruxelles, Leuven, Liège',
   'E42: Lille, Tournai, Mons, Charleroi, Namur, Liège',
   'E429: Tournai, Ath, Bruxelles',
   'N11: Niort, La Rochelle',
@@ -114,7 +116,7 @@ export const MOTORWAYS: Motorway[] = [
     lengthKm: 200,
   },
   {
-    ...parseCourse('A75: Millau, Lodève, Pézenas, Béziers', false),
+    ...parseCourse('A75: Millau, La Cavalerie', false),
     barrier: { name: 'Viaduc de Millau', priceCents: 1120 },
   },
 ];

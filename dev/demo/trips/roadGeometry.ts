@@ -23,8 +23,10 @@ export function buildCurve(
     const fraction = (index + 1) / (pointCount + 1);
     const deviation = amplitude * Math.sin(2 * Math.PI * fraction);
     return {
-      lat: from.lat + latSpan * fraction + lngSpan * LONGITUDE_SCALE * deviation,
-      lng: from.lng + lngSpan * fraction - (latSpan / LONGITUDE_SCALE) * deviation,
+      lat:
+        from.lat + latSpan * fraction + lngSpan * LONGITUDE_SCALE * deviation,
+      lng:
+        from.lng + lngSpan * fraction - (latSpan / LONGITUDE_SCALE) * deviation,
     };
   });
 }
