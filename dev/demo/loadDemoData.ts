@@ -8,7 +8,7 @@ import { loadParkingDemo } from './parking/loadParkingDemo';
 import { loadPlacesDemo } from './places/loadPlacesDemo';
 import { refreshPlacesDemo } from './places/refreshPlacesDemo';
 import { loadReservationsDemo } from './reservations/loadReservationsDemo';
-import { loadTripsDemo } from './trips/loadTripsDemo';
+import { loadTripsDemo, refreshTripsDemo } from './trips/loadTripsDemo';
 
 const DEMO_STEPS: Record<string, (context: ServerContext) => Promise<void>> = {
   accounts: loadAccountsDemo,
@@ -52,4 +52,5 @@ export async function loadDemoData(context: ServerContext): Promise<void> {
   }
   await lockDemoAccount(context);
   await refreshPlacesDemo(context);
+  await refreshTripsDemo(context);
 }

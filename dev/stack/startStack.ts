@@ -8,6 +8,7 @@ import { migrateDatabase } from '@voiela/server/src/db/migrate';
 import { startServer } from '@voiela/server/src/startServer';
 import { createBasemapRouter } from '../basemap/basemapRouter';
 import { loadDemoData } from '../demo/loadDemoData';
+import { createRoadsRouter } from '../demo/trips/roadsGeoJson';
 import {
   createBarrierControlRouter,
   restoreRunningStays,
@@ -15,6 +16,7 @@ import {
 import { startBarrierSimulator } from '../simulators/barrier/startBarrierSimulator';
 import { createControlRouter } from './controlRouter';
 import { startPreviewServer } from './previewServer';
+import { getRoadsCacheDirectory } from './roadsCache';
 
 interface StackOptions {
   databaseUrl: string;
@@ -37,6 +39,7 @@ export async function startStack({
     parseConfig({
       LOG_LEVEL: 'warn',
       PUBLIC_URL: apiUrl,
+      ROADS_DIR: getRoadsCacheDirectory(databaseUrl),
       ...process.env,
       DATABASE_URL: databaseUrl,
       PORT: String(apiPort),
@@ -58,6 +61,7 @@ export async function startStack({
     controlRouters: [
       createControlRouter(context, inbox),
       createBarrierControlRouter(context, barrierSimulator),
+      createRoadsRouter(context),
       createBasemapRouter(context),
     ],
   });

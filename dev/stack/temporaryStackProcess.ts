@@ -1,6 +1,7 @@
 // The child process of forkTemporaryStack. It runs until its parent disconnects.
 
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import {
   createDatabase,
   dropDatabase,
@@ -8,6 +9,7 @@ import {
   getDatabaseUrl,
 } from '@voiela/server/src/__tests__/support/databaseAdmin';
 import { findFreePort } from './ports';
+import { getRoadsCacheDirectory } from './roadsCache';
 import { startStack } from './startStack';
 
 const stopSignal = Promise.race([
@@ -15,10 +17,11 @@ const stopSignal = Promise.race([
   once(process, 'SIGINT'),
 ]);
 const databaseName = generateDatabaseName('e2e');
+const databaseUrl = getDatabaseUrl(databaseName);
 await createDatabase(databaseName);
 try {
   const stack = await startStack({
-    databaseUrl: getDatabaseUrl(databaseName),
+    databaseUrl,
     apiPort: await findFreePort(),
     webPort: await findFreePort(),
     isPreviewBuilt: true,
@@ -28,5 +31,9 @@ try {
   await stack.stop();
 } finally {
   await dropDatabase(databaseName);
+  await rm(getRoadsCacheDirectory(databaseUrl), {
+    recursive: true,
+    force: true,
+  });
 }
 process.exit(0);

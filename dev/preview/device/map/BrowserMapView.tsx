@@ -127,6 +127,9 @@ export default function BrowserMapView({
 
   return (
     <div ref={containerRef} className="map-view" data-testid="map">
+      <small className="map-attribution" style={{ bottom: padding.bottom }}>
+        Roads and prices are a demo
+      </small>
       {map &&
         markers.map(marker => (
           <BrowserMarker

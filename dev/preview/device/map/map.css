@@ -16,3 +16,17 @@
   background: none;
   cursor: pointer;
 }
+
+.map-attribution {
+  position: absolute;
+  z-index: 1;
+  margin: 4px 16px;
+  padding: 1px 6px;
+  border-radius: 6px;
+  background: #48484a;
+  color: #fff;
+  font:
+    10px/14px Inter-Medium,
+    sans-serif;
+  pointer-events: none;
+}

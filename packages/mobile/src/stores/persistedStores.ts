@@ -2,6 +2,7 @@
 
 import { useParkingStore } from './parkingStore';
 import { useRecentSearchesStore } from './recentSearchesStore';
+import { useSavedTripsStore } from './savedTripsStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
 import { useSupportStore } from './supportStore';
@@ -17,6 +18,7 @@ export const DEVICE_STORES: PersistedStore[] = [
   useSessionStore,
   useSettingsStore,
   useVehiclesStore,
+  useSavedTripsStore,
 ];
 
 /** Reset at sign-out, and when a different user signs in. */
