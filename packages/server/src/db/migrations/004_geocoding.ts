@@ -45,7 +45,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- Runs index_queries in order and stops at max_count rows, so a broad
     -- search never builds the bitmap of its later, larger queries. Under a
     -- LIMIT the planner would scan the table for frequent words that seldom
-    -- occur together; the settings keep it on the index.
+    -- occur together; the settings keep it on the index. The limit on
+    -- read_count bounds the cost of a row_filter that almost no row passes.
     create function find_streets(
       index_queries tsquery[], row_filter tsquery, max_count integer
     ) returns setof streets language plpgsql stable
@@ -56,16 +57,21 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     as $$
     declare
       index_query tsquery;
-      found_count integer;
+      street streets;
+      read_count integer := 0;
+      match_count integer := 0;
     begin
       foreach index_query in array index_queries loop
-        return query
-          select * from streets
-          where terms @@ index_query and coalesce(terms @@ row_filter, true)
-          limit max_count;
-        get diagnostics found_count = row_count;
-        max_count := max_count - found_count;
-        exit when max_count = 0;
+        for street in select * from streets where terms @@ index_query loop
+          read_count := read_count + 1;
+          if row_filter is null or street.terms @@ row_filter then
+            return next street;
+            match_count := match_count + 1;
+          end if;
+          if match_count = max_count or read_count = 3000 then
+            return;
+          end if;
+        end loop;
       end loop;
     end $$`.execute(db);
 }

@@ -180,6 +180,17 @@ describe('streets', () => {
     );
   });
 
+  test('a prefix that is too frequent for the index still filters', async () => {
+    await server.context.db
+      .updateTable('geocodingWords')
+      .set({ streetCount: 1_000_000 })
+      .where('word', '=', 'exupery')
+      .execute();
+    expect(await requestFirstLabel('exup', LYON)).toBe(
+      'Boulevard Saint-Exupéry, 69002 Lyon'
+    );
+  });
+
   test('a broad prefix gives ten near streets', async () => {
     const results = await requestResults('rue d', LYON);
     expect(results.map(result => result.area)).toEqual(

@@ -18,8 +18,6 @@ import {
 } from './textQueries';
 
 const MAX_CANDIDATES_PER_SCAN = 30;
-/** Up to this many rows are read to test a prefix that has many completions. */
-const MAX_FILTERED_ROW_COUNT = 4000;
 const CELL_OFFSETS = [-1, 0, 1];
 
 export interface StreetCandidate extends Omit<
@@ -31,15 +29,9 @@ export interface StreetCandidate extends Omit<
 }
 
 interface StreetQuery {
-  indexQuery: string;
+  /** A street must match them all. */
+  indexQueries: string[];
   rowFilter: string | null;
-}
-
-/** GIN reads every row of a `prefix:*`, but skips through a list of words. */
-function listIndexWords(token: Token): string[] {
-  return [
-    ...new Set([...token.forms, ...token.completions, ...token.corrections]),
-  ];
 }
 
 /** Matches a whole street name, followed by any words of its town. */
@@ -52,26 +44,27 @@ function buildWholeStreetQuery(tokens: Token[]): StreetQuery {
         .map(token => buildWordsQuery(token.forms, 'B')),
     ])
   );
-  return { indexQuery: joinWithOr(splits), rowFilter: null };
+  return { indexQueries: [joinWithOr(splits)], rowFilter: null };
 }
 
-/** Matches the words in any order, in the street's name or its town's. */
+/**
+ * Matches the words in any order, in the street's name or its town's. GIN reads
+ * every posting of a prefix, so a broad one is tested on the rows instead,
+ * where it soon reaches the limit. A frequent whole word is not completed.
+ */
 function buildAnyOrderQuery(tokens: Token[]): StreetQuery {
-  const hasSelectiveToken = tokens.some(
-    token =>
-      !token.isPrefix &&
-      token.corrections.length === 0 &&
-      token.streetCount <= MAX_FILTERED_ROW_COUNT
+  const broadToken = tokens.find(
+    token => token.isBroadPrefix && !token.isFrequentWord
   );
-  const filterToken = hasSelectiveToken
-    ? tokens.find(token => token.hasMoreCompletions)
-    : undefined;
-  const queries = tokens
-    .filter(token => token !== filterToken)
-    .map(token => buildWordsQuery(listIndexWords(token)));
   return {
-    indexQuery: joinWithAnd(queries),
-    rowFilter: filterToken ? buildTokenQuery(filterToken) : null,
+    indexQueries: tokens
+      .filter(token => token !== broadToken)
+      .map(token =>
+        buildTokenQuery(
+          token.isFrequentWord ? { ...token, isPrefix: false } : token
+        )
+      ),
+    rowFilter: broadToken ? buildTokenQuery(broadToken) : null,
   };
 }
 
@@ -101,9 +94,11 @@ export async function findStreetCandidates(
   const scans = [
     buildWholeStreetQuery(requiredTokens),
     buildAnyOrderQuery(requiredTokens),
-  ].flatMap(({ indexQuery, rowFilter }) =>
+  ].flatMap(({ indexQueries, rowFilter }) =>
     listScopeSequences(origin).map(scopes => {
-      const queries = scopes.map(scope => joinWithAnd([scope, indexQuery]));
+      const queries = scopes.map(scope =>
+        joinWithAnd([scope, ...indexQueries])
+      );
       return sql`select * from find_streets(${queries}, ${rowFilter}, ${MAX_CANDIDATES_PER_SCAN})`;
     })
   );

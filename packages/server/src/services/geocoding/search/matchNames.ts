@@ -1,7 +1,7 @@
 // Measures how closely typed tokens spell a name.
 
 import { isNumeric, isStopWord, toIndexWords } from '../words';
-import { COSTS, findCheapest } from './ranking';
+import { COSTS, findCheapest, MAX_NAME_COST } from './ranking';
 import type { Token } from './resolveTokens';
 import { isOptionalToken } from './textQueries';
 
@@ -63,11 +63,12 @@ function matchName(
       computeSkipCost(token)
     );
     cost += Math.min(nameCost, otherCost);
-    if (cost === Infinity) return null;
+    if (cost > MAX_NAME_COST) return null;
     if (nameCost > otherCost) continue;
 
     const wordIndex = wordCosts.indexOf(nameCost);
-    if (wordIndex < (matchedIndexes.at(-1) ?? 0)) cost += COSTS.wordOutOfOrder;
+    const isOutOfOrder = wordIndex < (matchedIndexes.at(-1) ?? 0);
+    if (isOutOfOrder && !isStopWord(token.text)) cost += COSTS.wordOutOfOrder;
     matchedIndexes.push(wordIndex);
   }
   // A postcode alone designates the town in full.

@@ -10,13 +10,13 @@ import {
 export const COSTS = {
   prefix: 1.6,
   typo: 3.5,
-  extraArticle: 0.8,
+  extraArticle: 1.2,
   omittedArticle: 0.1,
   /** Paid once if the name has words that were not typed. */
   partialName: 1.2,
   omittedWord: 0.1,
   omittedFirstWord: 0.5,
-  wordOutOfOrder: 0.5,
+  wordOutOfOrder: 1.5,
   /** A word of the postcode or area, not of the name. */
   contextWord: 1,
   alias: 2,
@@ -24,6 +24,9 @@ export const COSTS = {
   street: 1,
   unknownHouseNumber: 1.5,
 };
+
+/** Allows two typos in a name, and not three. */
+export const MAX_NAME_COST = 10;
 
 const DISTANCE_WEIGHT = 1.3;
 const DISTANCE_SCALE_M = 3000;

@@ -1,16 +1,19 @@
 // Looks typed words up in the vocabulary, with their completions and typos.
 
 import type { Database } from '../../../db/database';
-import { listExpansions, toIndexWord } from '../words';
+import { isStopWord, listExpansions, toIndexWord } from '../words';
 import {
   findCompletions,
+  getPrefixStreetCount,
   getStreetCounts,
-  MAX_COMPLETION_COUNT,
 } from './vocabulary';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-const CORRECTABLE_PATTERN = /^[a-z]{2,40}$/;
+const CORRECTABLE_PATTERN = /^[a-z]{1,40}$/;
+/** A shorter last word is more likely unfinished than mistyped. */
+const MIN_CORRECTED_LAST_WORD_LENGTH = 3;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
+const MIN_BROAD_PREFIX_STREET_COUNT = 25_000;
 
 export interface Token {
   text: string;
@@ -18,13 +21,12 @@ export interface Token {
   forms: string[];
   /** True for the last word, which may be half typed. */
   isPrefix: boolean;
-  /** The most frequent index words that start with a prefix. */
-  completions: string[];
-  hasMoreCompletions: boolean;
+  /** True for a prefix that occurs in a large share of all streets. */
+  isBroadPrefix: boolean;
+  /** True if a prefix is that frequent as a whole word: "paris", "rue". */
+  isFrequentWord: boolean;
   /** The index words one typo away. */
   corrections: string[];
-  /** How many streets have one of `forms`. */
-  streetCount: number;
 }
 
 /** Lists each deletion, transposition, substitution and insertion. */
@@ -59,22 +61,25 @@ export async function resolveTokens(
   const lastWord = words.at(-1) ?? '';
   const spellings = words.map(text => ({
     text,
-    forms: [...new Set([toIndexWord(text), ...listExpansions(text)])],
-    edits: listSingleEdits(text),
+    edits:
+      text === lastWord && text.length < MIN_CORRECTED_LAST_WORD_LENGTH
+        ? []
+        : listSingleEdits(text),
   }));
-  const [streetCounts, completions] = await Promise.all([
-    getStreetCounts(
-      db,
-      spellings.flatMap(({ forms, edits }) => [...forms, ...edits])
-    ),
-    findCompletions(db, [lastWord]),
+  const [streetCounts, prefixStreetCount] = await Promise.all([
+    getStreetCounts(db, [lastWord, ...spellings.flatMap(({ edits }) => edits)]),
+    getPrefixStreetCount(db, lastWord),
   ]);
   const correctedCompletions =
-    completions.length === 0
+    prefixStreetCount === null
       ? await findCorrectedCompletions(db, lastWord)
       : [];
+  const isBroad = (prefixStreetCount ?? 0) >= MIN_BROAD_PREFIX_STREET_COUNT;
+  const isFrequentWord =
+    !isStopWord(lastWord) &&
+    (streetCounts.get(lastWord) ?? 0) >= MIN_BROAD_PREFIX_STREET_COUNT;
 
-  return spellings.map(({ text, forms, edits }, index) => {
+  return spellings.map(({ text, edits }, index) => {
     const isPrefix = index === words.length - 1;
     const corrections = new Set([
       ...edits.filter(edit => streetCounts.has(edit)),
@@ -82,16 +87,11 @@ export async function resolveTokens(
     ]);
     return {
       text,
-      forms,
+      forms: [...new Set([toIndexWord(text), ...listExpansions(text)])],
       isPrefix,
-      completions: isPrefix ? completions : [],
-      hasMoreCompletions:
-        isPrefix && completions.length === MAX_COMPLETION_COUNT,
+      isBroadPrefix: isPrefix && isBroad,
+      isFrequentWord: isPrefix && isFrequentWord,
       corrections: [...corrections],
-      streetCount: forms.reduce(
-        (sum, form) => sum + (streetCounts.get(form) ?? 0),
-        0
-      ),
     };
   });
 }

@@ -23,8 +23,6 @@ import {
 } from './textQueries';
 
 const MAX_CANDIDATES_PER_QUERY = 25;
-/** Shorter text is one typo away from too many towns. */
-const MIN_CORRECTED_LENGTH = 3;
 
 type TownCandidate = Town & Coordinates;
 
@@ -95,11 +93,10 @@ export async function searchTowns(
   tokens: Token[],
   origin: Coordinates | null
 ): Promise<ScoredResult[]> {
-  const isCorrectable = getTokensKey(tokens).length >= MIN_CORRECTED_LENGTH;
   const queries = new Set([
     buildWholeNameQuery(tokens),
     ...buildTownQuery(removeCorrections(tokens)),
-    ...(isCorrectable ? buildTownQuery(tokens) : []),
+    ...buildTownQuery(tokens),
   ]);
   const towns = await findCandidates(db, [...queries], origin);
   return removeParentCities(towns, tokens).flatMap(town =>
