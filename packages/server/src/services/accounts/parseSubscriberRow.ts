@@ -15,6 +15,7 @@ import { parseDate } from '../imports/parseDates';
 import {
   createSchemaParser,
   parseIdentifier,
+  parseTagNumber,
   parseText,
   parseVehicleClass,
 } from '../imports/parseValues';
@@ -116,7 +117,7 @@ export function parseSubscriberRow(
     planCode: row.parse('plan_code', text => parsePlanCode(text, planCodes)),
     startDate: row.parse('start_date', parseDate),
     paymentLast4: row.parse('payment_last4', parsePaymentLast4),
-    tagNumber: row.parse('tag_number', parseIdentifier),
+    tagNumber: row.parse('tag_number', parseTagNumber),
     plate: row.parse('plate', parsePlate),
     vehicleClass: row.parse('vehicle_class', parseVehicleClass),
   };

@@ -8,6 +8,7 @@ import { parseInstant } from '../imports/parseDates';
 import {
   parseEuroCents,
   parseIdentifier,
+  parseTagNumber,
   parseText,
   parseVehicleClass,
 } from '../imports/parseValues';
@@ -32,6 +33,12 @@ function parsePassageId(text: string): string {
     throw new RowError('contains a space or a non-ASCII character');
   }
   return text;
+}
+
+function parseStation(text: string): string {
+  const name = parseText(text);
+  if (/\p{Cc}/u.test(name)) throw new RowError('contains a control character');
+  return name;
 }
 
 function parseAmountCents(text: string): number {
@@ -62,10 +69,10 @@ export function parsePassageRow(
   return [
     row.line,
     row.parse('passage_id', parsePassageId),
-    row.parse('tag_number', parseIdentifier),
+    row.parse('tag_number', parseTagNumber),
     row.parse('occurred_at', text => parsePassageTime(text, currentTime)),
-    row.parseOptional('entry_station', parseText) ?? '',
-    row.parse('exit_station', parseText),
+    row.parseOptional('entry_station', parseStation) ?? '',
+    row.parse('exit_station', parseStation),
     row.parse('vehicle_class', parseVehicleClass),
     row.parse('amount_eur', parseAmountCents),
   ];

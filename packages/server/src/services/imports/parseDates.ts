@@ -16,6 +16,8 @@ const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const DAY_FIRST_PATTERN = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
 const DAY_MONTH_NAME_PATTERN = /^(\d{1,2})(?:er)? ([a-z]+) (\d{4}|\d{2})$/;
 const MONTH_NAME_DAY_PATTERN = /^([a-z]+) (\d{1,2}) (\d{4})$/;
+const UTC_INSTANT_PATTERN =
+  /^[\d-]{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{3})?Z$/;
 const TIME_SUFFIX_PATTERN =
   /[T\s](\d{1,2})[:h](\d{2})(?::(\d{2})(?:[.,](\d{1,9}))?)?\s?(AM|PM)?\s?(Z|UTC|GMT|[+-]\d{2}(?::?\d{2})?)?$/i;
 
@@ -100,6 +102,10 @@ export function parseDate(text: string): string {
 }
 
 export function parseInstant(text: string): Date {
+  // A fast path for the form that bulk exports use.
+  if (UTC_INSTANT_PATTERN.test(text) && isValidDate(text.slice(0, 10))) {
+    return new Date(text);
+  }
   const time = TIME_SUFFIX_PATTERN.exec(text);
   if (!time) throw new RowError('is not a date with a time (YYYY-MM-DD HH:MM)');
   const [, hour, minute, second = '0', fraction = '', meridiem, zone] = time;

@@ -7,6 +7,7 @@ import { RowError } from './errors';
 
 const MAX_EURO_DIGITS = 7;
 const PLAIN_AMOUNT_PATTERN = /^(-?)(\d*)(?:[.,](\d{1,2})|[.,](\d{2})0{2,})?$/;
+const PLACEHOLDER_PATTERN = /^(N\/A|NAN|NULL|NONE|UNDEFINED)$/;
 const GROUPED_AMOUNT_PATTERNS = [
   /^-?\d{1,3}(,\d{3})+\.\d{1,2}$/,
   /^-?\d{1,3}(\.\d{3})+,\d{1,2}$/,
@@ -33,7 +34,21 @@ export function parseIdentifier(text: string): string {
       'is not an identifier of 1 to 64 letters, digits or _ . / : -'
     );
   }
+  if (PLACEHOLDER_PATTERN.test(identifier)) {
+    throw new RowError('is a placeholder for a missing value');
+  }
   return identifier;
+}
+
+/** An identifier with a digit and no point. Spaces may only separate digits. */
+export function parseTagNumber(text: string): string {
+  const tagNumber = parseIdentifier(text);
+  if (!/\d/.test(text) || /\.|[^\d\s]\s|\s[^\d\s]/.test(text)) {
+    throw new RowError(
+      'is not a tag number: it needs digits, and no point or separate word'
+    );
+  }
+  return tagNumber;
 }
 
 /** Reads a decimal point or comma. There is no thousands separator. */

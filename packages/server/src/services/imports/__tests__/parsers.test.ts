@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { InputError, RowError } from '../errors';
 import { parseDate, parseInstant } from '../parseDates';
-import { parseEuroCents, parseIdentifier } from '../parseValues';
+import {
+  parseEuroCents,
+  parseIdentifier,
+  parseTagNumber,
+} from '../parseValues';
 
 describe('parseEuroCents', () => {
   test('reads back any formatted amount', () => {
@@ -79,5 +83,16 @@ test.each(['2.5E+10', '25000000010.0'])(
   'parseIdentifier rejects the spreadsheet number %s',
   text => {
     expect(() => parseIdentifier(text)).toThrow('spreadsheet');
+  }
+);
+
+test('a tag number may be written in groups of digits', () => {
+  expect(parseTagNumber('250 4881 7301')).toBe('25048817301');
+});
+
+test.each(['NaN', 'n/a', 'inf', 'about 25048817301', '25.048.817.301'])(
+  '"%s" is not a tag number',
+  text => {
+    expect(() => parseTagNumber(text)).toThrow(/placeholder|not a tag number/);
   }
 );
