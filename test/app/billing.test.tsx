@@ -155,7 +155,7 @@ describe('the document viewer', () => {
   test('writes no file when the response arrives after sign-out', async () => {
     await openFromHome();
     const download = downloadFile(buildDocumentParams(invoice).remoteFile);
-    act(() => useSessionStore.setState({ user: null, tokens: null }));
+    act(() => void useSessionStore.setState({ user: null, tokens: null }));
     await expect(download).rejects.toThrow('ended during the download');
     expect(app.device.files.writeFile).not.toHaveBeenCalled();
   });

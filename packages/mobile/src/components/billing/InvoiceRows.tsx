@@ -2,7 +2,6 @@
 
 import type { CreditNote, DocumentLink, Invoice } from '@voiela/shared';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { formatMonthTitle } from '../../helpers/billingMonths';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -28,7 +27,6 @@ export default function InvoiceRows({
   return (
     <>
       <ListRow
-        icon={ReceiptText}
         title={formatMonthTitle(formatters, invoice.periodMonth)}
         subtitle={formatSubtitle(invoice)}
         amount={formatters.formatMoney(invoice.totalCents)}

@@ -61,7 +61,7 @@ export default function TripReportScreen({
           onChange={setLastDay}
         />
       </Section>
-      <Section title={t('billing.report.charges')}>
+      <Section title={t('billing.report.charges')} hasGap>
         <ChipRow>
           <Chip
             label={t('billing.report.allCharges')}

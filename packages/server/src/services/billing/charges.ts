@@ -8,10 +8,13 @@ import {
   type BillingStatus,
   type Charge,
 } from '@voiela/shared';
-import type { InferResult } from 'kysely';
+import { sql, type Expression, type InferResult } from 'kysely';
 import type { Database } from '../../db/database';
 
-export function selectCharges(db: Database, userId: string) {
+export function selectCharges(
+  db: Database,
+  userId: string | Expression<string>
+) {
   return db
     .selectFrom('charges')
     .innerJoin('tags', 'tags.id', 'charges.tagId')
@@ -23,7 +26,7 @@ export function selectCharges(db: Database, userId: string) {
           .where('invoices.userId', '=', userId)
           .whereRef('invoices.periodMonth', '>=', 'charges.billingMonth')
           .orderBy('invoices.periodMonth')
-          .limit(1)
+          .limit(sql.lit(1))
           .as('invoice'),
       join => join.onTrue()
     )

@@ -13,6 +13,7 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { createPreparedQuery } from '../../db/preparedQuery';
 import { getTag } from '../accounts/tags';
 import { buildParisMonthSql } from './billingMonths';
 import { selectCharges, toCharge } from './charges';
@@ -29,17 +30,23 @@ export function selectChargesInRange(
   return tagId ? query.where('charges.tagId', '=', tagId) : query;
 }
 
-export async function getConsumption(
-  { db, getCurrentTime }: ServerContext,
-  userId: string,
-  { month = toParisMonth(getCurrentTime()), tagId }: ConsumptionQuery
-): Promise<Consumption> {
-  if (tagId) await getTag(db, userId, tagId);
-  const range = getParisMonthRange(month);
-  const rows = await selectChargesInRange(db, userId, range, tagId)
+const queryMonthCharges = createPreparedQuery('list_month_charges', db =>
+  selectCharges(db, sql<string>`$1`)
+    .where('charges.occurredAt', '>=', sql<Date>`$2`)
+    .where('charges.occurredAt', '<', sql<Date>`$3`)
+    .where('tags.id', '=', sql<string>`coalesce($4, tags.id)`)
     .orderBy('charges.occurredAt', 'desc')
     .orderBy('charges.id', 'desc')
-    .execute();
+);
+
+export async function getConsumption(
+  context: ServerContext,
+  userId: string,
+  { month = toParisMonth(context.getCurrentTime()), tagId }: ConsumptionQuery
+): Promise<Consumption> {
+  if (tagId) await getTag(context.db, userId, tagId);
+  const { start, end } = getParisMonthRange(month);
+  const rows = await queryMonthCharges(context, [userId, start, end, tagId]);
   return buildConsumption(month, rows.map(toCharge));
 }
 

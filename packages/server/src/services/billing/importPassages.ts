@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import {
@@ -7,6 +6,7 @@ import {
   type CopyRow,
 } from '../../db/bulkTransaction';
 import { countAffectedRows } from '../../db/countAffectedRows';
+import type { Database } from '../../db/database';
 import { readCsv } from '../imports/readCsv';
 import { rejectStagedRows } from '../imports/rejectStagedRows';
 import type { Counts, Reporter } from '../imports/reporter';
@@ -14,7 +14,11 @@ import { buildBillingMonthSql, lockOpenMonths } from './billingMonths';
 import { holdPassagesOfLostTags } from './heldPassages';
 import { parsePassageRow, PASSAGE_COLUMNS } from './parsePassageRow';
 
-const BATCH_ROW_COUNT = 20_000;
+const BATCH_ROW_COUNT = 10_000;
+
+// A lateral lookup uses the index, where a plain join may hash a table per batch.
+const STAGED_TAG_JOIN = sql`
+  lateral (select id from tags where number = staged.tag_number limit 1) tags on true`;
 
 // Runs after the insert, so it also compares a row with the file's earlier rows.
 const CONFLICT_QUERY = sql`
@@ -23,37 +27,33 @@ const CONFLICT_QUERY = sql`
     else format('passage_id "%s" is already recorded with different values', staged.id)
   end as reason
   from staged_passages staged
-  left join tags on tags.number = staged.tag_number
-  left join charges stored on stored.id = staged.id and stored.kind = 'toll'
+  left join ${STAGED_TAG_JOIN}
+  left join lateral (
+    select * from charges where id = staged.id and kind = 'toll' limit 1
+  ) stored on true
   where tags.id is null
     or (stored.tag_id, stored.occurred_at, stored.entry_station,
       stored.exit_station, stored.vehicle_class, stored.amount_cents)
     <> (tags.id, staged.occurred_at, staged.entry_station,
       staged.exit_station, staged.vehicle_class, staged.amount_cents)`;
 
-async function* groupIntoBatches(
-  rows: AsyncIterable<CopyRow>
-): AsyncGenerator<CopyRow[]> {
-  let batch: CopyRow[] = [];
-  for await (const row of rows) {
-    batch.push(row);
-    if (batch.length === BATCH_ROW_COUNT) {
-      yield batch;
-      batch = [];
-    }
+async function readBatch(rows: AsyncIterator<CopyRow>): Promise<CopyRow[]> {
+  const batch: CopyRow[] = [];
+  while (batch.length < BATCH_ROW_COUNT) {
+    const result = await rows.next();
+    if (result.done) break;
+    batch.push(result.value);
   }
-  if (batch.length > 0) yield batch;
+  return batch;
 }
 
-/** Inserts the batch's new passages and returns their count. */
-async function insertBatch(
-  { db, copyRows }: BulkTransaction,
-  batch: CopyRow[],
+/** Inserts the new staged passages, empties the table and returns their count. */
+async function insertStagedPassages(
+  db: Database,
+  stagedCount: number,
   firstOpenMonth: string,
   reporter: Reporter
 ): Promise<number> {
-  await sql`truncate staged_passages`.execute(db);
-  await copyRows('staged_passages', batch);
   const insertedCount = await countAffectedRows(
     db,
     sql`
@@ -62,14 +62,36 @@ async function insertBatch(
       select staged.id, 'toll', tags.id, occurred_at, entry_station,
         exit_station, staged.vehicle_class, amount_cents,
         ${buildBillingMonthSql(sql`occurred_at`, firstOpenMonth)}
-      from staged_passages staged join tags on tags.number = staged.tag_number
+      from staged_passages staged join ${STAGED_TAG_JOIN}
       order by line
       on conflict do nothing`
   );
-  if (insertedCount < batch.length) {
+  if (insertedCount < stagedCount) {
     await rejectStagedRows(db, 'staged_passages', CONFLICT_QUERY, reporter);
   }
+  await sql`truncate staged_passages`.execute(db);
   return insertedCount;
+}
+
+/** Parses each batch while PostgreSQL inserts the previous one. */
+async function insertPassages(
+  { db, copyRows }: BulkTransaction,
+  rows: AsyncIterator<CopyRow>,
+  firstOpenMonth: string,
+  reporter: Reporter
+): Promise<number> {
+  let addedCount = 0;
+  let batch = await readBatch(rows);
+  while (batch.length > 0) {
+    const stagedCount = await copyRows('staged_passages', batch);
+    const [insertedCount, nextBatch] = await Promise.all([
+      insertStagedPassages(db, stagedCount, firstOpenMonth, reporter),
+      readBatch(rows),
+    ]);
+    addedCount += insertedCount;
+    batch = nextBatch;
+  }
+  return addedCount;
 }
 
 /** Imports one row per passage, in one transaction. A stored passage never changes. */
@@ -95,20 +117,12 @@ export function importPassages(
       requiredColumns: PASSAGE_COLUMNS,
       parseRow: row => parsePassageRow(row, currentTime),
     });
-    // The stream parses the next batch while PostgreSQL inserts this one.
-    const batches: AsyncIterable<CopyRow[]> = Readable.from(
-      groupIntoBatches(rows),
-      { highWaterMark: 1 }
+    const addedCount = await insertPassages(
+      transaction,
+      rows,
+      firstOpenMonth,
+      reporter
     );
-    let addedCount = 0;
-    for await (const batch of batches) {
-      addedCount += await insertBatch(
-        transaction,
-        batch,
-        firstOpenMonth,
-        reporter
-      );
-    }
 
     await sql`analyze charges (tag_id, occurred_at, billing_month, status, kind)`.execute(
       db

@@ -11,9 +11,21 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { createPreparedQuery } from '../../db/preparedQuery';
 
 export const BALANCE_CENTS_SQL = sql<number>`
   invoices.total_cents - invoices.paid_cents - invoices.credited_cents`;
+
+const queryInvoices = createPreparedQuery('list_invoices', db =>
+  db
+    .selectFrom('invoices')
+    .innerJoin('billingRuns', 'billingRuns.month', 'invoices.periodMonth')
+    .select(['id', 'sequenceNumber', 'periodMonth', 'issuedAt', 'dueAt'])
+    .select(['totalCents', 'creditedCents'])
+    .select(BALANCE_CENTS_SQL.as('balanceCents'))
+    .where('userId', '=', sql<string>`$1`)
+    .orderBy('periodMonth', 'desc')
+);
 
 async function listCreditNotes(
   db: Database,
@@ -35,20 +47,11 @@ async function listCreditNotes(
 
 /** Lists a subscriber's invoices and credit notes, newest first. */
 export async function listInvoices(
-  { db, getCurrentTime }: ServerContext,
+  context: ServerContext,
   userId: string
 ): Promise<InvoiceList> {
-  const rows = await db
-    .selectFrom('invoices')
-    .innerJoin('billingRuns', 'billingRuns.month', 'invoices.periodMonth')
-    .select(['id', 'sequenceNumber', 'periodMonth', 'issuedAt', 'dueAt'])
-    .select(['totalCents', 'creditedCents'])
-    .select(BALANCE_CENTS_SQL.as('balanceCents'))
-    .where('userId', '=', userId)
-    .orderBy('periodMonth', 'desc')
-    .execute();
-
-  const today = toParisDate(getCurrentTime());
+  const rows = await queryInvoices(context, [userId]);
+  const today = toParisDate(context.getCurrentTime());
   const items = rows.map((row): Invoice => ({
     periodMonth: row.periodMonth,
     issuedAt: row.issuedAt,
@@ -62,5 +65,5 @@ export async function listInvoices(
   const creditedIds = rows
     .filter(row => row.creditedCents > 0)
     .map(row => row.id);
-  return { items, creditNotes: await listCreditNotes(db, creditedIds) };
+  return { items, creditNotes: await listCreditNotes(context.db, creditedIds) };
 }

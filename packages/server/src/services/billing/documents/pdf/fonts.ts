@@ -2,23 +2,47 @@
 
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create as parseFont, type Font } from 'fontkit';
+import { create as parseFont, type Font, type GlyphRun } from 'fontkit';
 
-const NUMERIC_WORD_PATTERN = /^\d+[\d\s,/:€]*$/;
+const NUMERIC_WORD_PATTERN = /^\d[\d\s,/:€]*$/;
+const MAX_CACHED_RUNS = 10_000;
+
+/**
+ * Replaces `font.layout`, which dominates rendering and which PDFKit caches for
+ * one document only. Numbers are assembled from tabular digits, which never kern.
+ */
+function installCachedLayout(font: Font): void {
+  const layOutText = font.layout.bind(font);
+  const runByText = new Map<string, GlyphRun>();
+
+  function getCachedRun(text: string): GlyphRun {
+    if (runByText.size >= MAX_CACHED_RUNS) runByText.clear();
+    const run =
+      runByText.get(text) ??
+      layOutText(text, { tnum: /^\d$/.test(text), calt: false });
+    runByText.set(text, run);
+    return run;
+  }
+
+  font.layout = (word: string) => {
+    const parts = NUMERIC_WORD_PATTERN.test(word) ? [...word] : [word];
+    const runs = parts.map(getCachedRun);
+    return Object.assign(layOutText(''), {
+      glyphs: runs.flatMap(run => run.glyphs),
+      // Copied, because PDFKit scales the positions in place.
+      positions: runs
+        .flatMap(run => run.positions)
+        .map(position => ({ ...position })),
+    });
+  };
+}
 
 function loadFont(weightName: string): Font {
   const fontPath = createRequire(import.meta.url).resolve(
     `@expo-google-fonts/inter/${weightName}/Inter_${weightName}.ttf`
   );
   const font = parseFont(readFileSync(fontPath)) as Font;
-  // fontkit keeps the code points with which a glyph was first requested. If one
-  // document used "E" only as a part of "É", later ones would lose it as text.
-  for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);
-
-  // PDFKit's own `features` option disables its per-word layout cache.
-  const layOutText = font.layout.bind(font);
-  font.layout = word =>
-    layOutText(word, { tnum: NUMERIC_WORD_PATTERN.test(word), calt: false });
+  installCachedLayout(font);
   return font;
 }
 
