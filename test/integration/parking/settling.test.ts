@@ -83,6 +83,33 @@ test('an exit whose answer was lost is billed up to the opening', async () => {
   expect(await driver.listCharges()).toEqual([{ id, amountCents: 200 }]);
 });
 
+describe('an exit pressed after the car left, with the record unavailable', () => {
+  async function pressLateExit() {
+    const { id } = await driver.pressEnter();
+    advanceTime(HOUR_MS);
+    driver.exitByTagLane();
+    advanceTime(5 * HOUR_MS);
+    gateway.switches.isRecordAvailable = false;
+    return driver.pressExit(id);
+  }
+
+  test('is repriced once the record is back', async () => {
+    const { id } = await pressLateExit();
+    await settleAfter(HOUR_MS);
+    expect((await driver.getSession(id)).amountCents).toBe(200);
+    expect(await driver.listCharges()).toEqual([{ id, amountCents: 200 }]);
+  });
+
+  test('does not change an issued invoice', async () => {
+    server.setTime('2026-04-30T08:00:00Z');
+    const { id } = await pressLateExit();
+    advanceTime(DAY_MS);
+    await server.runOps('bill', '--month', '2026-04');
+    await settleAfter(HOUR_MS);
+    expect(await driver.listCharges()).toEqual([{ id, amountCents: 2400 }]);
+  });
+});
+
 test('parallel jobs bill a tag lane exit once', async () => {
   const { id } = await driver.pressEnter();
   advanceTime(3 * HOUR_MS);

@@ -19,9 +19,11 @@ import {
 } from './settleSessions';
 import {
   applyStay,
+  closeSession,
   failCommand,
   getCommandDirection,
   runWithTagLock,
+  setNextCheck,
 } from './transitions';
 
 const POLL_INTERVAL_MS = 100;
@@ -86,14 +88,19 @@ async function commitResult(
     .execute();
 
   const session = await getSessionRow(trx, sentSession);
-  if (result.outcome === 'opened') {
-    const stay =
-      getCommandDirection(sentSession) === 'entry'
-        ? { enteredAt: result.openedAt, exitedAt: null }
-        : { enteredAt: session.startedAt, exitedAt: result.openedAt };
-    await applyStay(trx, session, stay);
-  } else if (session.commandId === sentSession.commandId) {
+  if (session.state === 'closed') return;
+  if (result.outcome !== 'opened') {
+    if (session.commandId !== sentSession.commandId) return;
     await failCommand(trx, session, result.outcome);
+  } else if (getCommandDirection(sentSession) === 'entry') {
+    await applyStay(trx, session, {
+      enteredAt: result.openedAt,
+      exitedAt: null,
+    });
+  } else {
+    await closeSession(trx, session, session.startedAt, result.openedAt);
+    // The record has yet to confirm that the car had not left earlier.
+    await setNextCheck(trx, session, session.commandExpiresAt);
   }
 }
 

@@ -62,7 +62,9 @@ export async function exitCarPark(
   request: ParkingExitRequest
 ): Promise<ParkingSession> {
   const storedSession = await getSessionRow(context.db, sessionKey);
-  if (isFinal(storedSession)) return toParkingSession(storedSession);
+  if (isFinal(storedSession) || storedSession.state === 'closed') {
+    return toParkingSession(storedSession);
+  }
 
   const { tagId } = storedSession;
   const press = receivePress(context, request.id, 'exit');

@@ -31,7 +31,7 @@ export function listStays(
     .orderBy('startedAt');
   query = tagNumber
     ? query.where('tags.number', '=', tagNumber)
-    : query.where('nextCheckAt', 'is not', null);
+    : query.where('nextCheckAt', 'is not', null).where('state', '<>', 'closed');
   if (startedBefore) query = query.where('startedAt', '<', startedBefore);
   return query.execute();
 }

@@ -85,6 +85,20 @@ export async function failCommand(
   });
 }
 
+export function priceStay(
+  session: SessionRow,
+  startedAt: Date,
+  exitedAt: Date
+) {
+  // The clocks of the entry and exit barriers can differ.
+  const endedAt = exitedAt < startedAt ? startedAt : exitedAt;
+  const amountCents = computeStayPriceCents(
+    session.carPark.tariffSteps,
+    endedAt.getTime() - startedAt.getTime()
+  );
+  return { startedAt, endedAt, amountCents };
+}
+
 /** Closes the session and adds its charge to the bill. */
 export async function closeSession(
   trx: Database,
@@ -92,13 +106,7 @@ export async function closeSession(
   startedAt: Date,
   exitedAt: Date
 ): Promise<SessionRow> {
-  // The clocks of the entry and exit barriers can differ.
-  const endedAt = exitedAt < startedAt ? startedAt : exitedAt;
-  const amountCents = computeStayPriceCents(
-    session.carPark.tariffSteps,
-    endedAt.getTime() - startedAt.getTime()
-  );
-  const pricedStay = { startedAt, endedAt, amountCents };
+  const pricedStay = priceStay(session, startedAt, exitedAt);
   await recordParkingCharge(trx, {
     ...pricedStay,
     sessionId: session.id,
@@ -140,7 +148,7 @@ export async function applyStay(
   session: SessionRow,
   stay: Stay
 ): Promise<void> {
-  if (isFinal(session)) return;
+  if (isFinal(session) || session.state === 'closed') return;
 
   if (session.failedStep === 'entry') {
     const competitors = await listCompetingSessions(trx, session, stay);
