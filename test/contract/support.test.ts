@@ -86,6 +86,14 @@ describe.each(targets)(
       await author.api.get('/tickets').expect(200, { items: [body] });
     });
 
+    test('an unknown chargeId is not_found', async () => {
+      const subscriber = await signInSubscriber();
+      await subscriber.api
+        .post('/tickets')
+        .send(buildTicketRequest({ chargeId: 'P-404' }))
+        .expect(404);
+    });
+
     describe.each([
       { path: '/tickets', buildRequest: buildTicketRequest },
       {

@@ -32,8 +32,8 @@ export const BILLING_HELP: HelpSection = {
         en: 'How do I dispute a toll or parking charge?',
       },
       answer: {
-        fr: 'Dans Consommation, touchez la ligne concernée, puis « Contester ce montant ». Son détail est joint à votre message. Si le service client vous donne raison, le remboursement prend la forme d’un avoir, visible sur cette ligne et dans Factures. La facture d’origine ne change pas.',
-        en: 'In Consumption, tap the line, then “Dispute this charge”. Its details are attached to your message. If customer service agrees, the refund comes as a credit note, shown on that line and in Invoices. The original invoice does not change.',
+        fr: 'Dans Consommation, touchez la ligne concernée, puis « Contester ce montant ». Son détail est joint à votre message. Si le service client vous donne raison, le remboursement prend la forme d’un avoir, visible sur cette ligne et dans Factures. Un montant pas encore facturé est simplement annulé.',
+        en: 'In Consumption, tap the line, then “Dispute this charge”. Its details are attached to your message. If customer service agrees, the refund comes as a credit note, shown on that line and in Invoices. A charge not yet invoiced is simply cancelled.',
       },
     },
     {
