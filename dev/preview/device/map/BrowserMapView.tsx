@@ -96,7 +96,7 @@ export default function BrowserMapView({
     // The style's only image is the block pattern, whose id is its colour.
     newMap.setMissingStyleImageResolver(color => {
       if (!newMap.hasImage(color))
-        newMap.addImage(color, drawBlockPattern(color));
+        newMap.addImage(color, drawBlockPattern(color), { pixelRatio: 1.5 });
     });
 
     // A wheel zoom's moveend event has no originalEvent.

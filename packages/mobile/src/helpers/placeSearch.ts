@@ -25,7 +25,7 @@ export type SearchFilters = PlaceFilters & Pick<PlaceSearchQuery, 'sort'>;
 export type PlaceResult = NearbyPlace & PlaceFigure;
 
 const WIDER_RADII_M = [10_000, 25_000, MAX_SEARCH_RADIUS_M];
-const FRAMED_PLACE_COUNT = 20;
+const FRAMED_PLACE_COUNT = 10;
 const MIN_FRAME_RADIUS_M = 400;
 /** Leaves room for the pins at the edge of the frame. */
 const FRAME_MARGIN_FACTOR = 1.3;

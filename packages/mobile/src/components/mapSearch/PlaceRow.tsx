@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { PlaceResult } from '../../helpers/placeSearch';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
@@ -26,9 +27,9 @@ export default memo(function PlaceRow({ result, onPress }: PlaceRowProps) {
       style={[styles.row, { borderBottomColor: colors.hairline }]}
     >
       <View style={styles.body}>
-        <AppText numberOfLines={2}>{result.name}</AppText>
+        <AppText numberOfLines={2}>{toDisplayCase(result.name)}</AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {[formatDistance(result.distanceM), result.address]
+          {[formatDistance(result.distanceM), toDisplayCase(result.address)]
             .filter(Boolean)
             .join(' · ')}
         </AppText>

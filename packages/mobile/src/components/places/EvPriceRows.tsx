@@ -2,9 +2,13 @@
 
 import type { EvDetails } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
+import { openLink } from '../../helpers/openLink';
 import { formatTariffAmount } from '../../helpers/placeFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import ListRow from '../ListRow';
+
+/** Some networks publish the address of their price list in place of a price. */
+const WEB_URL_PATTERN = /^https?:\/\/\S+$/;
 
 const TARIFF_COMPONENTS = [
   'perKwhMilli',
@@ -23,6 +27,15 @@ export default function EvPriceRows({
   const { t } = useTranslation();
   const { language } = useFormatters();
   if (isFree) return <ListRow title={t('places.free')} />;
+  if (evPrice && WEB_URL_PATTERN.test(evPrice)) {
+    return (
+      <ListRow
+        title={t('places.ev.priceOnWebsite')}
+        subtitle={evPrice}
+        onPress={() => openLink(evPrice)}
+      />
+    );
+  }
   if (!evTariff)
     return <ListRow title={evPrice ?? t('places.priceNotPublished')} />;
 

@@ -7,6 +7,7 @@ import {
 } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePosition } from '../../hooks/usePosition';
 import { spacing } from '../../theme/theme';
@@ -49,11 +50,11 @@ export default function PlaceHeader({ place }: PlaceHeaderProps) {
         role="heading"
         variant={place.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
       >
-        {place.name}
+        {toDisplayCase(place.name)}
       </AppText>
       {!!place.address && (
         <AppText selectable color="secondary">
-          {place.address}
+          {toDisplayCase(place.address)}
         </AppText>
       )}
       {position && (

@@ -75,6 +75,7 @@ export const places = {
     connectorsUnknown: 'Connector type not published',
     powerUnknown: 'Power not published',
     price: 'Charging cost',
+    priceOnWebsite: 'See the network’s prices',
     startingPrice: 'Lowest price',
     excludingVat: 'Excluding VAT',
     tariff: {

@@ -77,6 +77,7 @@ export const places = {
     connectorsUnknown: 'Type de prise non publié',
     powerUnknown: 'Puissance non publiée',
     price: 'Prix de la recharge',
+    priceOnWebsite: 'Voir les tarifs du réseau',
     startingPrice: 'Prix le plus bas',
     excludingVat: 'Hors TVA',
     tariff: {
