@@ -2,7 +2,7 @@ import type { ServerContext } from '@voiela/server/src/context';
 import type { FeatureCollection, Point } from 'geojson';
 import type { NotNull } from 'kysely';
 
-const MIN_POPULATION = 1500;
+const MIN_POPULATION = 1000;
 
 /** Extracts the map's towns from those that `import towns` has loaded. */
 export async function buildTownLayer({

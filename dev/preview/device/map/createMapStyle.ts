@@ -81,7 +81,7 @@ function createLabelLayer(palette: Palette): LayerSpecification {
   const minPopulation: ExpressionSpecification = [
     '/',
     4_000_000,
-    ['^', 2.3, ['zoom']],
+    ['^', 2.5, ['zoom']],
   ];
   return {
     id: 'town-names',

@@ -30,3 +30,8 @@
     sans-serif;
   pointer-events: none;
 }
+
+/* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused field. */
+.map-view ~ div:has([data-testid='map-sheet-handle']) {
+  overflow: clip;
+}

@@ -1,7 +1,7 @@
 // The bottom sheet over a full-bleed map. useMapSheet holds its state.
 
 import BottomSheet from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import {
   HEIGHT_PERCENT_BY_STOP,
@@ -26,10 +26,17 @@ export default function MapSheet({
   onStopChange,
   children,
 }: MapSheetProps) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const index = SHEET_STOPS.indexOf(stop);
+  // A changing `index` prop makes the library write a shared value during render.
+  const [initialIndex] = useState(index);
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(index);
+  }, [index]);
   useBackHandler(stop === 'expanded', () => onStopChange('half'));
 
-  function handleChange(index: number): void {
-    const newStop = SHEET_STOPS[index];
+  function handleChange(newIndex: number): void {
+    const newStop = SHEET_STOPS[newIndex];
     if (newStop && newStop !== stop) onStopChange(newStop);
   }
 
@@ -39,7 +46,8 @@ export default function MapSheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      index={SHEET_STOPS.indexOf(stop)}
+      ref={sheetRef}
+      index={initialIndex}
       snapPoints={SNAP_POINTS}
       animateOnMount={false}
       enableDynamicSizing={false}

@@ -7,7 +7,10 @@ import { radii, spacing } from '../../theme/theme';
 export default function MapSheetHandle() {
   const { colors } = useTheme();
   return (
-    <View style={[styles.handle, { backgroundColor: colors.secondary }]} />
+    <View
+      testID="map-sheet-handle"
+      style={[styles.handle, { backgroundColor: colors.secondary }]}
+    />
   );
 }
 

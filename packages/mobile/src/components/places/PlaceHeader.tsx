@@ -16,7 +16,7 @@ import Icon from '../Icon';
 import { ICON_BY_PLACE_KIND } from './placeIcons';
 
 /** A longer name would take more than two lines as a page title. */
-const MAX_TITLE_LENGTH = 34;
+const MAX_TITLE_LENGTH = 28;
 
 interface PlaceHeaderProps {
   place: Place;
