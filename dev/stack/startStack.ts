@@ -3,7 +3,7 @@
 
 import { startSmtpInbox } from '@voiela/server/src/__tests__/support/smtpInbox';
 import { parseConfig } from '@voiela/server/src/config/config';
-import { createContext } from '@voiela/server/src/context';
+import { createContext, type ServerContext } from '@voiela/server/src/context';
 import { migrateDatabase } from '@voiela/server/src/db/migrate';
 import { startServer } from '@voiela/server/src/startServer';
 import { createBasemapRouter } from '../basemap/basemapRouter';
@@ -14,6 +14,12 @@ import {
   restoreRunningStays,
 } from '../simulators/barrier/barrierControl';
 import { startBarrierSimulator } from '../simulators/barrier/startBarrierSimulator';
+import {
+  createPartnerControlRouter,
+  listSimulatedCarParks,
+  restoreBookings,
+} from '../simulators/partner/partnerControl';
+import { startPartnerSimulator } from '../simulators/partner/startPartnerSimulator';
 import { createControlRouter } from './controlRouter';
 import { startPreviewServer } from './previewServer';
 import { getRoadsCacheDirectory } from './roadsCache';
@@ -35,7 +41,10 @@ export async function startStack({
   const apiUrl = `http://localhost:${apiPort}`;
   const inbox = await startSmtpInbox();
   const barrierSimulator = await startBarrierSimulator();
-  const context = createContext(
+  const partnerSimulator = await startPartnerSimulator(() =>
+    listSimulatedCarParks(context)
+  );
+  const context: ServerContext = createContext(
     parseConfig({
       LOG_LEVEL: 'warn',
       PUBLIC_URL: apiUrl,
@@ -45,6 +54,7 @@ export async function startStack({
       PORT: String(apiPort),
       TRUST_PROXY: 'loopback',
       ...barrierSimulator.settings,
+      ...partnerSimulator.settings,
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Voielà <ne-pas-repondre@example.org>',
     })
@@ -53,6 +63,7 @@ export async function startStack({
   await migrateDatabase(context);
   await loadDemoData(context);
   await restoreRunningStays(context, barrierSimulator);
+  await restoreBookings(context, partnerSimulator);
   const server = await startServer(context);
   const previewServer = await startPreviewServer({
     port: webPort,
@@ -62,6 +73,7 @@ export async function startStack({
       createControlRouter(context, inbox),
       createBarrierControlRouter(context, barrierSimulator),
       createRoadsRouter(context),
+      createPartnerControlRouter(partnerSimulator),
       createBasemapRouter(context),
     ],
   });
@@ -74,6 +86,7 @@ export async function startStack({
       await server.stop();
       await inbox.stop();
       await barrierSimulator.stop();
+      await partnerSimulator.stop();
       await context.pool.end();
     },
   };

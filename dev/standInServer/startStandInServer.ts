@@ -34,7 +34,7 @@ export async function startStandInServer() {
     places,
     trips: createTripsStandIn(),
     parking: createParkingStandIn(auth, places.getPlace),
-    reservations: createReservationsStandIn(auth),
+    reservations: createReservationsStandIn(auth, places.getPlace),
     support: createSupportStandIn(auth, billing.getRecords),
   };
 

@@ -6,6 +6,7 @@ import LoginsSection from './LoginsSection';
 import MailSection from './MailSection';
 import NetworkSection from './NetworkSection';
 import './panel.css';
+import PartnerSection from './PartnerSection';
 import PositionSection from './PositionSection';
 
 export default function Panel() {
@@ -28,6 +29,7 @@ export default function Panel() {
         <BarrierSection
           onPositionChange={() => setPositionKey(key => key + 1)}
         />
+        <PartnerSection />
         <MailSection />
       </aside>
     </main>

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { BarrierCommand } from '@voiela/server/src/services/parking/gatewayClient';
 import express, { type Response } from 'express';
 import { listenOnLoopback } from '../../stack/listenOnLoopback';
+import { requireBearerKey } from '../requireBearerKey';
 import type { BarrierMode } from './barrierModes';
 import {
   buildRefusal,
@@ -28,10 +29,7 @@ export async function startBarrierSimulator(getCurrentTime = () => new Date()) {
   const heldCommands = new Map<Response, BarrierCommand>();
 
   const app = express();
-  app.use((request, response, next) => {
-    if (request.get('authorization') === `Bearer ${key}`) next();
-    else response.status(401).json({ message: 'Unknown key.' });
-  });
+  app.use(requireBearerKey(key));
 
   app.post('/commands', express.json(), (request, response) => {
     const command = request.body as BarrierCommand;

@@ -37,6 +37,7 @@ const configSchema = yup.object({
   BARRIER_TIMEOUT_MS: yup.number().integer().min(1).max(60_000).default(20_000),
   PARTNER_URL: httpUrlSchema,
   PARTNER_KEY: yup.string(),
+  PARTNER_TIMEOUT_MS: yup.number().integer().min(1).max(60_000).default(8000),
   FUEL_FEED_URL: httpUrlSchema,
   FUEL_NAMES_URL: httpUrlSchema,
   EV_FEED_URL: httpUrlSchema,

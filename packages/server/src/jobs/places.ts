@@ -4,6 +4,7 @@ import type { Config } from '../config/config';
 import { requireSetting } from '../config/requireSetting';
 import { runImporter, type ImporterName } from '../services/places/runImporter';
 import type { Job } from './job';
+import { runLoggedImport } from './runLoggedImport';
 
 interface Feed {
   name: string;
@@ -61,24 +62,15 @@ function createFeedJob({
     name,
     schedule,
     isEnabled: config => config[urlSetting] !== undefined,
-    async run(context) {
-      const { config, logger } = context;
-      let rejectedCount = 0;
-      const reporter = {
-        rejectRow: () => (rejectedCount += 1),
-        reportProgress: () => {},
-      };
-      const counts = await runImporter(
-        importerName,
-        context,
-        requireSetting(config, urlSetting),
-        reporter,
-        {
+    run(context) {
+      const { config } = context;
+      const url = requireSetting(config, urlSetting);
+      return runLoggedImport(context, name, reporter =>
+        runImporter(importerName, context, url, reporter, {
           names: config.FUEL_NAMES_URL,
           tariffs: config.OCPI_TARIFFS_URL,
-        }
+        })
       );
-      logger.info({ job: name, counts, rejectedCount }, 'feed refreshed');
     },
   };
 }

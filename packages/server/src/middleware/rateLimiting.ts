@@ -1,14 +1,22 @@
 import type { Request, RequestHandler } from 'express';
 import ipaddr from 'ipaddr.js';
 import type { ServerContext } from '../context';
-import { createRateLimiter } from '../services/rateLimits/rateLimiter';
-import { getCaller } from './authentication';
+import {
+  createRateLimiter,
+  type Sender,
+} from '../services/rateLimits/rateLimiter';
+import { getCaller, getOptionalUserId } from './authentication';
 
 /** Returns the client's IPv4 address, or its IPv6 /64 prefix. */
 export function getClientNetwork(request: Request): string {
   const ip = request.ip ?? '';
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+export function getSender(request: Request): Sender {
+  const userId = getOptionalUserId(request);
+  return { userId, rateLimitKey: userId ?? getClientNetwork(request) };
 }
 
 /** Counts per user when signed in, since many phones share a carrier's address. */

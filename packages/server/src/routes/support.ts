@@ -4,25 +4,20 @@ import {
   ticketRequestSchema,
   visitorTicketRequestSchema,
 } from '@voiela/shared';
-import { Router, type Request } from 'express';
+import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { parseAttachmentUpload } from '../middleware/attachmentUpload';
 import { getOptionalUserId, requireUserId } from '../middleware/authentication';
-import { getClientNetwork } from '../middleware/rateLimiting';
+import { getSender } from '../middleware/rateLimiting';
 import {
   getAuthorAttachment,
   parseAttachment,
 } from '../services/support/attachments';
-import { createTicket, type Sender } from '../services/support/createTicket';
+import { createTicket } from '../services/support/createTicket';
 import { HELP_ARTICLES } from '../services/support/help';
 import { createSuggestion } from '../services/support/suggestions';
 import { listTickets } from '../services/support/tickets';
 import { parseIdParameter } from './parseIdParameter';
-
-function getSender(request: Request): Sender {
-  const userId = getOptionalUserId(request);
-  return { userId, rateLimitKey: userId ?? getClientNetwork(request) };
-}
 
 export function createSupportRouter(context: ServerContext): Router {
   const router = Router();

@@ -57,6 +57,9 @@ export const uuidSchema = yup
   .required()
   .matches(UUID_PATTERN);
 
+/** Made by the app. It proves that a visitor created an object. */
+export const visitorSecretSchema = yup.string().min(16).max(200);
+
 export const monthSchema = yup
   .string()
   .required()

@@ -1,1 +1,4 @@
 export * from './errorCodes';
+export * from './rules';
+export * from './schemas';
+export * from './types';

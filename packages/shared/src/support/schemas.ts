@@ -1,6 +1,11 @@
 import * as yup from 'yup';
 import { chargeIdSchema } from '../billing';
-import { createTextSchema, emailSchema, uuidSchema } from '../core';
+import {
+  createTextSchema,
+  emailSchema,
+  uuidSchema,
+  visitorSecretSchema,
+} from '../core';
 
 export const MAX_TICKET_SUBJECT_LENGTH = 200;
 export const MAX_SUPPORT_TEXT_LENGTH = 5000;
@@ -18,7 +23,7 @@ const multilineTextSchema = createTextSchema(MAX_SUPPORT_TEXT_LENGTH).transform(
 
 const idempotencyFields = {
   id: uuidSchema,
-  secret: yup.string().min(16).max(200),
+  secret: visitorSecretSchema,
 };
 
 export const ticketFormSchema = yup.object({

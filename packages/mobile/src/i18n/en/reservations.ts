@@ -1,3 +1,84 @@
-export const reservations = {};
+export const reservations = {
+  reserve: 'Reserve',
+  formTitle: 'Reserve parking',
+  periodSection: 'Times',
+  from: 'Arrival',
+  to: 'Departure',
+  vehicle: 'Vehicle',
+  otherVehicle: 'Another vehicle',
+  plate: 'Number plate',
+  email: 'Email address',
+  emailHint: 'To receive the confirmation and the access code.',
+  confirm: 'Confirm',
+  confirmPrice: 'Confirm · {{price}}',
+  payAtCarPark: 'To pay at the car park',
+  price: 'Price',
+  publicPrice: 'Public rate {{price}}',
+  saving: '{{amount}} saved',
+  savingWithPercent: '{{amount}} saved (−{{percent}}%)',
+  loadingPrice: 'Getting the price…',
+  terms: 'Nothing to pay now. Free cancellation until arrival.',
+  priceChanged:
+    'The price went from {{oldPrice}} to {{newPrice}}. Confirm if it suits you.',
+  offlineBooking: 'You are offline. Booking needs a connection.',
+  expiredBooking:
+    'Your session has expired. Sign in again, or book without an account.',
+  expiredDetail:
+    'Your session has expired. Sign in again to refresh or cancel.',
+  signIn: 'Sign in',
+  overlapping: 'You already have a reservation here at these times.',
+  view: 'View',
+  detailTitle: 'Reservation',
+  accessCode: 'Access code',
+  accessCodeHint: 'Enter it at the gate. It stays readable without a network.',
+  maxHeight: 'Height limit',
+  heightInMetres: '{{height}} m',
+  pendingNotice:
+    'The partner has not answered yet. We keep asking and will email you, so there is no need to book twice.',
+  unacknowledgedNotice:
+    'We will check your request as soon as the connection allows, so there is no need to book twice.',
+  cancellationNotices: {
+    user: 'You cancelled this reservation.',
+    refused: 'The partner refused this reservation.',
+    price_changed: 'The price changed before the confirmation.',
+    no_response: 'The request could not be confirmed.',
+  },
+  nothingDue: 'No space is reserved and you have nothing to pay.',
+  states: {
+    pending: 'Pending',
+    confirmed: 'Confirmed',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+    failed: 'Not confirmed',
+  },
+  cancel: 'Cancel reservation',
+  cancelTitle: 'Cancel this reservation?',
+  cancelMessage: '{{name}}, {{period}}. The space will be released at no cost.',
+  keep: 'Keep it',
+  cancelled: 'Reservation cancelled.',
+  cancelUnconfirmed:
+    'The cancellation could not be confirmed. Check your network, then try again.',
+  reserveAgain: 'Reserve again',
+  missingTitle: 'Reservation not found',
+  missingMessage: 'Your reservations are in the Trips tab.',
+  upcomingSection: 'Upcoming reservations',
+  pastSection: 'Past reservations',
+  emptyTitle: 'No upcoming reservations',
+  emptyMessage: 'Choose a partner car park on the map.',
+  showAll: 'Show all ({{total}})',
+};
 
-export const reservationsErrors = {};
+export const reservationsErrors = {
+  partner_refused: 'The partner refused the request.',
+  quote_expired: 'This price is no longer guaranteed. Try again.',
+  price_changed: 'The price has changed. Check it, then confirm.',
+  reservation_started:
+    'This reservation has started and can no longer be cancelled.',
+  too_many_reservations:
+    'You have reached the limit of upcoming reservations. Cancel one to continue.',
+  period_start_passed: 'The arrival time has passed. Choose another.',
+  period_too_far_ahead: 'You can book up to one year ahead.',
+  period_too_short: 'Choose a departure at least 30 minutes after the arrival.',
+  period_too_long: 'A reservation lasts 60 days at most.',
+  partner_unavailable: 'The partner is not answering. Try again in a moment.',
+};

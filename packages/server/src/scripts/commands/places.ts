@@ -20,7 +20,7 @@ const SOURCE_OPTION = new Option(
   "the set of places that the file replaces (default: the command's name)"
 ).argParser(parseSourceName);
 
-const REPLACE_OPTION = new Option(
+export const REPLACE_OPTION = new Option(
   '--replace',
   'allow the removal of over half of the places being replaced'
 );

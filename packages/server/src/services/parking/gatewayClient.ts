@@ -10,9 +10,9 @@ import * as yup from 'yup';
 import type { Config } from '../../config/config';
 import { requireSetting } from '../../config/requireSetting';
 import type { ServerContext } from '../../context';
+import { sendBearerRequest } from '../http/sendBearerRequest';
 
 const MAX_COMMAND_ATTEMPTS = 2;
-const MAX_RESPONSE_BYTES = 64 * 1024;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 // An earlier time is a zero value or an unset clock (0001, 1970, 2000).
 const EARLIEST_VALID_TIME = new Date('2001-01-01');
@@ -65,14 +65,9 @@ async function callGateway(
   request: AxiosRequestConfig,
   expectedErrorStatus: number
 ): Promise<Record<string, unknown> | null> {
-  const { url, key } = requireGatewaySettings(config);
-  const { default: axios } = await import('axios');
-  const { status, data } = await axios.request<unknown>({
+  const settings = requireGatewaySettings(config);
+  const { status, data } = await sendBearerRequest(settings, {
     ...request,
-    baseURL: url,
-    headers: { Authorization: `Bearer ${key}` },
-    maxContentLength: MAX_RESPONSE_BYTES,
-    maxRedirects: 0,
     validateStatus: code => code === 200 || code === expectedErrorStatus,
   });
   return status === 200 ? (Object(data) as Record<string, unknown>) : null;

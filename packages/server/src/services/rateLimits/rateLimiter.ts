@@ -17,6 +17,13 @@ interface QueryClient {
   query: (query: { text: string; values: unknown[] }) => Promise<unknown>;
 }
 
+/** The caller of a route that is open to visitors. */
+export interface Sender {
+  /** Null for a visitor. */
+  userId: string | null;
+  rateLimitKey: string;
+}
+
 export interface RateLimiter {
   /** Counts one use by `key`. Throws RateLimitError past the limit. */
   consume: (key: string) => Promise<void>;

@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import { getUser } from '../accounts/users';
 import { hashSecret } from '../auth/secrets';
-import { consumeInTransaction } from '../rateLimits/rateLimiter';
+import { consumeInTransaction, type Sender } from '../rateLimits/rateLimiter';
 import type { Attachment } from './attachments';
 import { getDisputedCharge } from './disputes';
 import { enqueueTicketMail } from './ticketMail';
@@ -19,12 +19,6 @@ const TICKET_RATE_LIMIT = {
   maxCount: 20,
   windowSeconds: 3600,
 };
-
-export interface Sender {
-  /** Null for a visitor. */
-  userId: string | null;
-  rateLimitKey: string;
-}
 
 function hashAuthorKey(
   userId: string | null,

@@ -8,8 +8,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { hashSecret } from '../auth/secrets';
-import { consumeInTransaction } from '../rateLimits/rateLimiter';
-import type { Sender } from './createTicket';
+import { consumeInTransaction, type Sender } from '../rateLimits/rateLimiter';
 
 const SUGGESTION_RATE_LIMIT = {
   name: 'suggestions',

@@ -9,7 +9,7 @@ export interface LocatedRecord<Value> {
 
 /** Yields the items of each record, and reports those that throw RowError. */
 export async function* parseRecords<Value, Item>(
-  records: AsyncIterable<LocatedRecord<Value>>,
+  records: AsyncIterable<LocatedRecord<Value>> | LocatedRecord<Value>[],
   reporter: Reporter,
   parseRecord: (value: Value) => Item[]
 ): AsyncGenerator<Item> {
