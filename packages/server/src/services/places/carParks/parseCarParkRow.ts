@@ -112,6 +112,15 @@ function parseTariffSteps(row: CarParkRow, isFree: boolean): TariffStep[] {
   );
 }
 
+/** Publishers write words, 0 or 999 where there is no limit. */
+function parseMaxHeightCm(text: string): number | null {
+  const heightCm = parseHeightCm(text);
+  if (heightCm === null && /\d/.test(text) && toNumber(text) === null) {
+    throw new RowError('is not a height in centimetres or metres');
+  }
+  return heightCm;
+}
+
 function parseCapacity(text: string): number | null {
   const capacity = toNumber(text.replace(/[\s.,](?=\d{3}$)/, '')) ?? 0;
   return Number.isInteger(capacity) && capacity > 0 ? capacity : null;
@@ -144,7 +153,7 @@ export function parseCarParkRow(
     details: {
       brand: null,
       openingHours: null,
-      maxHeightCm: parseHeightCm(row.getText('hauteur_max')),
+      maxHeightCm: row.parseOptional('hauteur_max', parseMaxHeightCm),
       isAccessRestricted: /^abonn/i.test(row.getText('type_usagers')),
       capacity: parseCapacity(row.getText('nb_places')),
       isFree:

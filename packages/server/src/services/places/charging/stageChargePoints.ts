@@ -5,13 +5,11 @@ import { sql } from 'kysely';
 import type { CopyRow } from '../../../db/bulkTransaction';
 import type { Database } from '../../../db/database';
 import type { Counts, Reporter } from '../../imports/reporter';
+import { groupIntoBatches } from '../pipeline/groupIntoBatches';
 import type { PlaceStaging } from '../pipeline/importPlaces';
-import type { PlaceInput } from '../pipeline/placeInput';
 import { buildChargingPlace } from './buildChargingPlace';
 import type { ChargePoint } from './chargePoint';
 import { groupIntoSpots } from './groupIntoSpots';
-
-const BATCH_SIZE = 1_000;
 
 /** A network's own OCPI data is fresher than its entry in the national file. */
 const PRECEDENCE_BY_FORMAT = { irve: 0, ocpi: 1 };
@@ -53,9 +51,7 @@ async function* readSortedPoints(db: Database): AsyncGenerator<ChargePoint> {
   );
   for (;;) {
     const { rows } = await sql<{ point: ChargePoint }>`
-      fetch ${sql.lit(BATCH_SIZE)} from sorted_points`.execute(
-      db.withoutPlugins()
-    );
+      fetch 1000 from sorted_points`.execute(db.withoutPlugins());
     if (rows.length === 0) break;
     for (const row of rows) yield row.point;
   }
@@ -77,18 +73,14 @@ export async function stageChargePoints(
     ) on commit drop`.execute(db);
   const rowCount = await copyRows('staged_points', buildPointRows(points));
 
-  // One connection cannot fetch during a COPY, so places are staged in batches.
-  const batch: PlaceInput[] = [];
+  const precedence = PRECEDENCE_BY_FORMAT[format];
+  const spots = groupIntoSpots(readSortedPoints(db));
   let pointCount = 0;
-  for await (const spot of groupIntoSpots(readSortedPoints(db))) {
-    pointCount += spot.points.length;
-    batch.push(buildChargingPlace(spot, PRECEDENCE_BY_FORMAT[format]));
-    if (batch.length === BATCH_SIZE) {
-      await stagePlaces(batch.splice(0));
-      reporter.reportProgress(pointCount, 'charge points grouped');
-    }
+  for await (const batch of groupIntoBatches(spots)) {
+    await stagePlaces(batch.map(spot => buildChargingPlace(spot, precedence)));
+    for (const spot of batch) pointCount += spot.points.length;
+    reporter.reportProgress(pointCount, 'charge points grouped');
   }
-  await stagePlaces(batch);
   return {
     'charge points': pointCount,
     'repeated points': rowCount - pointCount,

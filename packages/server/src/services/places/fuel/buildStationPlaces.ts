@@ -15,7 +15,7 @@ import {
   parseServices,
   parseStationHours,
 } from './parseStationFields';
-import { normalizeStationId, type StationName } from './stationNames';
+import { normalizeStationId } from './stationNames';
 
 const WASH_TYPE_BY_SERVICE: Partial<Record<FuelService, WashType>> = {
   automatic_wash: 'automatic',
@@ -35,19 +35,16 @@ function parseStationPosition({ attributes }: XmlElement) {
 export function buildStationPlaces(
   station: XmlElement,
   offer: FuelOffer,
-  source: string,
-  nameByStationId: Map<string, StationName>
+  source: string
 ): PlaceInput[] {
   const id = normalizeStationId(station.attributes.id);
   if (!id) throw new RowError('has no id');
   const town = parseAddressPart(station, 'ville');
-  const { name = `Station ${town}`.trim(), brand = null } =
-    nameByStationId.get(id) ?? {};
   const services = parseServices(station);
   const commonFields = {
     source,
     sourceRef: id,
-    name,
+    name: `Station ${town}`.trim(),
     address: formatAddress(
       parseAddressPart(station, 'adresse'),
       station.attributes.cp ?? '',
@@ -56,12 +53,12 @@ export function buildStationPlaces(
     ...parseStationPosition(station),
   };
   const fuelPlace: PlaceInput = {
-    ...commonFields,
     kind: 'fuel',
+    ...commonFields,
     matchKey: id,
     precedence: Math.floor(offer.lastPriceTime / MINUTE_MS),
     details: {
-      brand,
+      brand: null,
       openingHours: parseStationHours(station),
       maxHeightCm: null,
       fuelPrices: offer.fuelPrices,
@@ -78,11 +75,16 @@ export function buildStationPlaces(
   return [
     fuelPlace,
     {
-      ...commonFields,
       kind: 'car_wash',
+      ...commonFields,
       matchKey: CAR_WASH_MATCH_KEY,
       precedence: CAR_WASH_PRECEDENCE.fuelFeed,
-      details: { brand, openingHours: null, maxHeightCm: null, washTypes },
+      details: {
+        brand: null,
+        openingHours: null,
+        maxHeightCm: null,
+        washTypes,
+      },
     },
   ];
 }

@@ -3,6 +3,7 @@ import { RowError } from '../../imports/errors';
 import type { Counts, Reporter } from '../../imports/reporter';
 import { parseRecords } from '../parsing/parseRecords';
 import { readXmlRecords, type XmlElement } from '../parsing/readXmlRecords';
+import { groupIntoBatches } from '../pipeline/groupIntoBatches';
 import {
   buildSourceKey,
   importPlaces,
@@ -12,10 +13,9 @@ import type { PlaceInput } from '../pipeline/placeInput';
 import { buildStationPlaces } from './buildStationPlaces';
 import { parseFuelOffer } from './parseFuelOffer';
 import {
-  loadStationNames,
+  applyStationNames,
   normalizeStationId,
   saveStationNames,
-  type StationName,
 } from './stationNames';
 
 export interface FuelImportOptions extends SourceOptions {
@@ -23,11 +23,7 @@ export interface FuelImportOptions extends SourceOptions {
   names?: string;
 }
 
-function createStationParser(
-  source: string,
-  nameByStationId: Map<string, StationName>,
-  now: Date
-) {
+function createStationParser(source: string, now: Date) {
   const counts = {
     stations: 0,
     prices: 0,
@@ -43,7 +39,7 @@ function createStationParser(
       counts['closed stations skipped'] += 1;
       return [];
     }
-    const places = buildStationPlaces(station, offer, source, nameByStationId);
+    const places = buildStationPlaces(station, offer, source);
     counts.stations += 1;
     counts.prices += offer.fuelPrices.length;
     counts['car washes'] += places.length - 1;
@@ -77,12 +73,17 @@ export function importFuel(
     if (options.names) await saveStationNames(staging, options.names);
     const { counts, parseElement } = createStationParser(
       source,
-      await loadStationNames(staging.db),
       context.getCurrentTime()
     );
-    await staging.stagePlaces(
-      parseRecords(readXmlRecords(file, 'pdv_liste'), reporter, parseElement)
+    const places = parseRecords(
+      readXmlRecords(file, 'pdv_liste'),
+      reporter,
+      parseElement
     );
+    for await (const batch of groupIntoBatches(places)) {
+      await applyStationNames(staging.db, batch);
+      await staging.stagePlaces(batch);
+    }
     return { replacedSources: [source], counts };
   });
 }

@@ -2,9 +2,9 @@
 // archives hold their whole history, so only the latest state counts.
 
 import { FUEL_GRADES, type FuelGrade, type FuelPrice } from '@voiela/shared';
+import { RowError } from '../../imports/errors';
 import { parseInstant } from '../../imports/parseDates';
 import { toNumber } from '../parsing/looseValues';
-import { parseOrNull } from '../parsing/parseRecords';
 import { findChildren, type XmlElement } from '../parsing/readXmlRecords';
 import { FEED_GRADES } from './feedVocabulary';
 
@@ -34,8 +34,15 @@ function findGradeElements(
   );
 }
 
-function parseFeedTime(text = ''): Date | null {
-  return parseOrNull(text.length === 10 ? `${text} 00:00` : text, parseInstant);
+/** Returns null for an empty or invalid time. A bare date means midnight. */
+function parseFeedTime(text: string | undefined): Date | null {
+  if (!text) return null;
+  try {
+    return parseInstant(text.includes(':') ? text : `${text} 00:00`);
+  } catch (error) {
+    if (error instanceof RowError) return null;
+    throw error;
+  }
 }
 
 /** The feed gave thousandths of a euro until 2021, and euros since. */

@@ -5,24 +5,17 @@ import { sql } from 'kysely';
 import type { BulkTransaction, CopyRow } from '../../../db/bulkTransaction';
 import type { Database } from '../../../db/database';
 import { InputError } from '../../imports/errors';
-import { readJson } from '../../imports/readText';
 import { toObject, toText } from '../parsing/looseValues';
-
-const MAX_NAMES_FILE_LENGTH = 16 * 1024 ** 2;
-
-export interface StationName {
-  name: string;
-  brand: string | null;
-}
+import { readJsonEntries } from '../parsing/readJsonItems';
+import type { PlaceInput } from '../pipeline/placeInput';
 
 /** Ids start with a postcode, whose leading zero some files drop. */
 export function normalizeStationId(id: string | undefined): string {
   return toText(id).replace(/^0+(?=.)/, '');
 }
 
-function* buildNameRows(content: unknown): Generator<CopyRow> {
-  if (Array.isArray(content)) return;
-  for (const [id, value] of Object.entries(toObject(content))) {
+async function* readNameRows(file: string): AsyncGenerator<CopyRow> {
+  for await (const [id, value] of readJsonEntries(file)) {
     const brand = toText(toObject(value).brand);
     const name = toText(toObject(value).name) || brand;
     if (name) yield [normalizeStationId(id), name, brand || null];
@@ -33,12 +26,11 @@ export async function saveStationNames(
   { db, copyRows }: BulkTransaction,
   file: string
 ): Promise<void> {
-  const rows = buildNameRows(await readJson(file, MAX_NAMES_FILE_LENGTH));
   await sql`
     create temp table staged_names (like fuel_station_names) on commit drop`.execute(
     db
   );
-  if ((await copyRows('staged_names', rows)) === 0) {
+  if ((await copyRows('staged_names', readNameRows(file))) === 0) {
     throw new InputError(
       'The --names file holds no name. Expected { "<station id>": { "name", "brand" } }.'
     );
@@ -51,9 +43,22 @@ export async function saveStationNames(
       where saved is distinct from excluded`.execute(db);
 }
 
-export async function loadStationNames(
-  db: Database
-): Promise<Map<string, StationName>> {
-  const rows = await db.selectFrom('fuelStationNames').selectAll().execute();
-  return new Map(rows.map(row => [row.stationId, row]));
+/** Sets the name and brand of each of `places` whose station has a saved name. */
+export async function applyStationNames(
+  db: Database,
+  places: PlaceInput[]
+): Promise<void> {
+  const stationIds = places.map(place => place.sourceRef);
+  const rows = await db
+    .selectFrom('fuelStationNames')
+    .selectAll()
+    .where('stationId', '=', sql<string>`any(${stationIds})`)
+    .execute();
+  const rowByStationId = new Map(rows.map(row => [row.stationId, row]));
+  for (const place of places) {
+    const row = rowByStationId.get(place.sourceRef);
+    if (!row) continue;
+    place.name = row.name;
+    place.details.brand = row.brand;
+  }
 }

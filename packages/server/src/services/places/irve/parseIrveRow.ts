@@ -12,7 +12,6 @@ import {
 import { toNumber } from '../parsing/looseValues';
 import { parseHeightCm } from '../parsing/parseHeightCm';
 import { parseOsmOpeningHours } from '../parsing/parseOsmOpeningHours';
-import { parseOrNull } from '../parsing/parseRecords';
 import { parseFrenchFeedPosition } from '../parsing/position';
 import { buildNameKey, cleanText, parseFlag } from '../parsing/text';
 
@@ -92,7 +91,7 @@ function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
 
 /** The consolidated file's last_modified orders rows of one date_maj. */
 function parseRevision(row: IrveRow): string {
-  const date = parseOrNull(row.getText('date_maj'), parseDate) ?? '';
+  const date = row.parseOptional('date_maj', parseDate) ?? '';
   return `${date} ${row.getText('last_modified')}`;
 }
 

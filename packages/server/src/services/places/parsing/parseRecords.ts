@@ -24,16 +24,3 @@ export async function* parseRecords<Value, Item>(
     }
   }
 }
-
-/** Returns null where `parser` rejects `text`, for a field that may be ignored. */
-export function parseOrNull<Value>(
-  text: string | undefined,
-  parser: (text: string) => Value
-): Value | null {
-  try {
-    return text ? parser(text) : null;
-  } catch (error) {
-    if (error instanceof RowError) return null;
-    throw error;
-  }
-}

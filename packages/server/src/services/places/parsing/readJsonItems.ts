@@ -1,4 +1,7 @@
-import { Readable } from 'node:stream';
+// Streams the members of a large JSON array or object. Each member is removed
+// from its container as soon as it is complete, so memory stays constant.
+
+import { pipeline } from 'node:stream';
 import Assembler from 'stream-json/assembler.js';
 import parser, { type Token } from 'stream-json/parser.js';
 import { InputError } from '../../imports/errors';
@@ -10,67 +13,90 @@ const MAX_DEPTH = 32;
 const MAX_ITEM_SIZE = 8 * 1024 ** 2;
 const TOKEN_OVERHEAD_SIZE = 8;
 
-function openTokenStream(file: string): AsyncIterable<Token> {
-  return Readable.from(readText(file)).compose(
+/** Calls `takeMember` after each token, and yields what it returns. */
+async function* assembleMembers<Member>(
+  file: string,
+  assembler: Assembler,
+  takeMember: () => Member | undefined
+): AsyncGenerator<Member> {
+  // A failure destroys the parser, so it reaches the iteration below.
+  const tokens: AsyncIterable<Token> = pipeline(
+    readText(file),
     parser.asStream({
       streamValues: false,
       maxDepth: MAX_DEPTH,
       maxPackedLength: MAX_ITEM_SIZE,
-    })
+    }),
+    () => {}
   );
-}
-
-/** Returns the list of items while the assembler is directly inside it. */
-function getOpenList(assembler: Assembler, listKey: string): unknown[] | null {
-  const { current, depth } = assembler;
-  if (!Array.isArray(current)) return null;
-  return depth === 1 || (depth === 2 && assembler.path[0] === listKey)
-    ? current
-    : null;
-}
-
-async function* readValues(
-  file: string,
-  listKey: string
-): AsyncGenerator<unknown> {
-  const assembler = new Assembler();
-  let hasList = false;
+  let memberCount = 0;
   let pendingSize = 0;
-  for await (const token of openTokenStream(file)) {
-    pendingSize +=
-      TOKEN_OVERHEAD_SIZE + ('value' in token ? String(token.value).length : 0);
-    if (pendingSize > MAX_ITEM_SIZE) {
-      throw new InputError(`A JSON item exceeds ${MAX_ITEM_SIZE} characters.`);
-    }
-    assembler.consume(token);
-    const list = getOpenList(assembler, listKey);
-    hasList ||= list !== null;
-    if (list?.length) {
+  try {
+    for await (const token of tokens) {
+      pendingSize +=
+        TOKEN_OVERHEAD_SIZE +
+        ('value' in token ? String(token.value).length : 0);
+      if (pendingSize > MAX_ITEM_SIZE) {
+        throw new InputError(
+          `A JSON item exceeds ${MAX_ITEM_SIZE} characters.`
+        );
+      }
+      assembler.consume(token);
+      const member = takeMember();
+      if (member === undefined) continue;
+      memberCount += 1;
       pendingSize = 0;
-      yield list.pop();
+      yield member;
     }
+  } catch (error) {
+    if (error instanceof InputError || !(error instanceof Error)) throw error;
+    throw new InputError(
+      `The JSON file is empty, truncated or malformed at item ${memberCount + 1}. ${error.message}`,
+      { cause: error }
+    );
   }
-  if (!hasList) yield toObject(assembler.current)[listKey] ?? assembler.current;
 }
 
 /**
- * Streams the objects of a JSON array, which is the whole file or the root's
+ * Yields the objects of a JSON array, which is the whole file or the root's
  * `listKey`. A single object in either position is read as one item.
  */
 export async function* readJsonItems(
   file: string,
   listKey: string
 ): AsyncGenerator<LocatedRecord<JsonObject>> {
-  let itemCount = 0;
-  try {
-    for await (const value of readValues(file, listKey)) {
-      yield { location: `item ${++itemCount}`, value: toObject(value) };
-    }
-  } catch (error) {
-    if (error instanceof InputError || !(error instanceof Error)) throw error;
-    throw new InputError(
-      `The JSON file is truncated or malformed after item ${itemCount}. ${error.message}`,
-      { cause: error }
-    );
+  const assembler = new Assembler();
+  function takeItem(): unknown {
+    const { current, depth } = assembler;
+    if (!Array.isArray(current)) return undefined;
+    const isList =
+      depth === 1 || (depth === 2 && assembler.path[0] === listKey);
+    return isList ? current.pop() : undefined;
   }
+
+  let itemCount = 0;
+  for await (const item of assembleMembers(file, assembler, takeItem)) {
+    yield { location: `item ${++itemCount}`, value: toObject(item) };
+  }
+  const content = toObject(assembler.current)[listKey] ?? assembler.current;
+  if (!Array.isArray(content)) {
+    yield { location: 'item 1', value: toObject(content) };
+  }
+}
+
+/** Yields the keys and values of a JSON file's root object. */
+export function readJsonEntries(
+  file: string
+): AsyncGenerator<[string, unknown]> {
+  const assembler = new Assembler();
+  return assembleMembers(file, assembler, () => {
+    const { current, depth } = assembler;
+    if (depth !== 1) return undefined;
+    if (Array.isArray(current)) {
+      throw new InputError('The JSON file holds an array; expected an object.');
+    }
+    const [entry] = Object.entries(toObject(current));
+    if (entry) Reflect.deleteProperty(toObject(current), entry[0]);
+    return entry;
+  });
 }

@@ -64,7 +64,7 @@ function createRecordParser(
   parser.on('cdata', appendText);
   parser.on('error', error => {
     throw new InputError(
-      `The XML file is truncated or malformed at ${error.message}`,
+      `The XML file is empty, truncated or malformed at ${error.message}`,
       { cause: error }
     );
   });

@@ -12,28 +12,31 @@ const SAME_CHARGE_POINT_DISTANCE_M = 500;
 async function listKindsToCheck(db: Database): Promise<PlaceKind[]> {
   const { rows } = await sql<{ kind: PlaceKind }>`
     select kind from places
-    where kind in (select distinct kind from changed_positions)
+    where kind in (select distinct kind from changed_places)
     group by kind having min(source) <> max(source) or bool_or(is_duplicate)`.execute(
     db
   );
   return rows.map(row => row.kind);
 }
 
-/** Recomputes `is_duplicate` around each row of `changed_positions`. */
+/** Recomputes `is_duplicate` for `changed_places` and the places that they match. */
 export async function markDuplicates(db: Database): Promise<void> {
   for (const kind of await listKindsToCheck(db)) {
     const radiusM =
       kind === 'ev' ? SAME_CHARGE_POINT_DISTANCE_M : SAME_KEY_DISTANCE_M;
-    // `offset 0` keeps the subquery as one index scan per position.
+    // `offset 0` keeps the subquery as one index scan per changed place.
     await sql`
       with affected as materialized (
         select distinct on (neighbor.id) neighbor.*
-        from changed_positions as changed, lateral (
+        from changed_places as changed, lateral (
           select id, position, source, precedence, match_key, charge_point_ids,
             is_duplicate
           from places
           where kind = ${sql.lit(kind)} and position <@ cube_enlarge(
             to_sphere_point(changed.lat, changed.lng), ${radiusM}, 3
+          ) and (
+            id = changed.id or match_key = changed.match_key
+            or charge_point_ids && changed.charge_point_ids
           )
           offset 0
         ) as neighbor

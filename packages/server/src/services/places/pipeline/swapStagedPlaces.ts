@@ -12,7 +12,7 @@ function qualifyColumns(table: string) {
 
 /**
  * Applies `staged_places` and `removed_places`, writing only the rows that
- * differ. Records their old and new positions in `changed_positions`.
+ * differ. Records their old and new versions in `changed_places`.
  */
 export async function swapStagedPlaces(db: Database): Promise<Counts> {
   const columns = sql.raw(STAGED_COLUMNS);
@@ -26,10 +26,11 @@ export async function swapStagedPlaces(db: Database): Promise<Counts> {
   );
   await sql`
     analyze staged_places (id), removed_places (id);
-    create temp table changed_positions on commit drop as
-      select kind, lat, lng from staged_places
+    create temp table changed_places on commit drop as
+      select id, kind, lat, lng, match_key, charge_point_ids from staged_places
       union
-      select kind, lat, lng from places where id in (
+      select id, kind, lat, lng, match_key, charge_point_ids from places
+      where id in (
         select id from staged_places union all select id from removed_places
       )`.execute(db);
 
