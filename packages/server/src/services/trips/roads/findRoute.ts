@@ -42,19 +42,30 @@ function getRoadKind({ classes = [] }: OsrmIntersection): RoadKind {
 
 function listRouteNodes(route: OsrmRoute, booths: BoothNode[]): RouteNode[] {
   const offsetsM = computeOffsetsM(decodePolyline(route.geometry));
-  const [{ steps }] = route.legs;
-  return steps.flatMap(step =>
-    step.intersections.map(intersection => {
-      // Valhalla does not flag a booth at the destination itself.
-      const mayBeBooth = intersection.toll_collection || step === steps.at(-1);
-      return {
-        offsetM: offsetsM[intersection.geometry_index] ?? 0,
-        booth: mayBeBooth ? findBoothAt(booths, intersection) : undefined,
-        roadKind: getRoadKind(intersection),
-        roadName: step.ref ?? step.name,
-      };
-    })
+  const intersections = route.legs[0].steps.flatMap(step =>
+    step.intersections.map(intersection => ({
+      intersection,
+      roadKind: getRoadKind(intersection),
+      roadName: step.ref ?? step.name,
+    }))
   );
+
+  // A booth at either end is passed only if the route is on its toll side.
+  // Valhalla does not flag the one at the destination.
+  function canPassBooth(index: number): boolean {
+    if (index === 0) return intersections[0]?.roadKind === 'toll';
+    if (index === intersections.length - 1) {
+      return intersections[index - 1]?.roadKind === 'toll';
+    }
+    return intersections[index]?.intersection.toll_collection !== undefined;
+  }
+
+  return intersections.map(({ intersection, roadKind, roadName }, index) => ({
+    offsetM: offsetsM[intersection.geometry_index] ?? 0,
+    booth: canPassBooth(index) ? findBoothAt(booths, intersection) : undefined,
+    roadKind,
+    roadName,
+  }));
 }
 
 /** Valhalla drives a lorry at the speed limit for cars where it knows no other. */
