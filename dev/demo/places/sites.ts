@@ -6,11 +6,11 @@ import {
 } from '@voiela/server/src/services/geocoding/towns/geoNames';
 import { EARTH_RADIUS_M, toRadians, type Coordinates } from '@voiela/shared';
 import type { Random } from '../../random';
+import { isOnLand } from './isOnLand';
 
 const MIN_TOWN_POPULATION = 10_000;
 const METRES_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
-const NEIGHBOR_RANGE_DEGREES = 0.15;
-const MIN_COASTAL_ASYMMETRY = 0.25;
+const MAX_POSITION_ATTEMPTS = 100;
 
 const STREETS = [
   ['avenue de la', 'Gare'],
@@ -31,10 +31,7 @@ const STREETS = [
   ['rue de la', 'Manufacture'],
 ] as const;
 
-export interface Town extends GeoNamesPlace {
-  /** The directions in which there is land, in radians from east. */
-  landSector: [start: number, end: number];
-}
+export type Town = GeoNamesPlace;
 
 export interface Site extends Coordinates {
   /** Unique within one call of generateSites. */
@@ -44,36 +41,30 @@ export interface Site extends Coordinates {
   town: Town;
 }
 
-/** A coastal town has its neighbouring settlements on one side: the land side. */
-function findLandSector(
-  town: Coordinates,
-  settlements: Coordinates[]
-): Town['landSector'] {
-  const angles = settlements
-    .filter(
-      other =>
-        Math.abs(other.lat - town.lat) < NEIGHBOR_RANGE_DEGREES &&
-        Math.abs(other.lng - town.lng) < NEIGHBOR_RANGE_DEGREES &&
-        other !== town
-    )
-    .map(other => Math.atan2(other.lat - town.lat, other.lng - town.lng));
-  const east = angles.reduce((sum, angle) => sum + Math.cos(angle), 0);
-  const north = angles.reduce((sum, angle) => sum + Math.sin(angle), 0);
-  const isCoastal =
-    Math.hypot(east, north) > angles.length * MIN_COASTAL_ASYMMETRY;
-  const halfWidth = isCoastal ? Math.PI / 4 : Math.PI;
-  const inlandAngle = Math.atan2(north, east);
-  return [inlandAngle - halfWidth, inlandAngle + halfWidth];
+/** Each attempt looks further, as a port's centre can lie off the coarse coast. */
+function pickLandPosition(town: Town, random: Random): Coordinates {
+  for (let attempt = 0; attempt < MAX_POSITION_ATTEMPTS; attempt++) {
+    const radiusM = 6 * Math.sqrt(town.population) + 100 * attempt;
+    const offsetDegrees =
+      (random.nextFloat(0.1, 1) * radiusM) / METRES_PER_DEGREE;
+    const angle = random.nextFloat(0, 2 * Math.PI);
+    const position = {
+      lat: town.lat + offsetDegrees * Math.sin(angle),
+      lng:
+        town.lng +
+        (offsetDegrees * Math.cos(angle)) / Math.cos(toRadians(town.lat)),
+    };
+    if (isOnLand(position)) return position;
+  }
+  return { lat: town.lat, lng: town.lng };
 }
 
 /** Returns the French and Belgian towns of at least 10,000 inhabitants. */
 export async function loadTowns(): Promise<Town[]> {
   const settlements = await loadGeoNamesPlaces();
-  return settlements
-    .filter(
-      town => town.population >= MIN_TOWN_POPULATION && !town.isNeighborhood
-    )
-    .map(town => ({ ...town, landSector: findLandSector(town, settlements) }));
+  return settlements.filter(
+    town => town.population >= MIN_TOWN_POPULATION && !town.isNeighborhood
+  );
 }
 
 export function* generateSites(
@@ -83,18 +74,11 @@ export function* generateSites(
 ): Generator<Site> {
   let number = 0;
   for (const town of towns) {
-    const townRadiusM = 6 * Math.sqrt(town.population);
     for (let remaining = getSiteCount(town); remaining > 0; remaining--) {
-      const angle = random.nextFloat(...town.landSector);
-      const offsetDegrees =
-        (random.nextFloat(0.1, 1) * townRadiusM) / METRES_PER_DEGREE;
       const [streetType, district] = random.pickItem(STREETS);
       yield {
         number: ++number,
-        lat: town.lat + offsetDegrees * Math.sin(angle),
-        lng:
-          town.lng +
-          (offsetDegrees * Math.cos(angle)) / Math.cos(toRadians(town.lat)),
+        ...pickLandPosition(town, random),
         district,
         street: `${random.nextInteger(1, 180)} ${streetType} ${district}`,
         town,
