@@ -28,8 +28,9 @@ export default function RouteChoices({
   const tollFree = tollFreeQuery.data && sumTripLegs(tollFreeQuery.data);
   const hasNoTollFreeRoute = hasErrorCode(tollFreeQuery.error, 'no_route');
 
-  function describeRoute(totals: TripTotals): string {
-    return `${formatLength(totals)}\n${formatLabeledToll(totals)}`;
+  function describeRoute(totals: TripTotals, via?: string): string {
+    const summary = [formatLength(totals), via].filter(Boolean).join(' · ');
+    return `${summary}\n${formatLabeledToll(totals)}`;
   }
 
   function describeTollFreeRoute(): string {
@@ -55,7 +56,7 @@ export default function RouteChoices({
     <View role="radiogroup" style={styles.choices}>
       <ChoiceCard
         title={t('trips.options.fastest')}
-        subtitle={describeRoute(fastest)}
+        subtitle={describeRoute(fastest, fastestLegs[0].via)}
         trailing={<TotalAmount totals={fastest} />}
         isSelected={!isTollFreeSelected}
         onPress={() => planner.setPrefersTollFree(false)}

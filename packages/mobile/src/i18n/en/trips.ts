@@ -124,7 +124,7 @@ export const trips = {
       rule: 'Between 2 and 3 m high, up to 3.5 t',
     },
     class3: {
-      name: 'Lorry or large motorhome',
+      name: 'Motorhome or lorry',
       rule: '2 axles, from 3 m or over 3.5 t',
     },
     class4: {
