@@ -8,20 +8,20 @@ import {
 import { countAffectedRows } from '../../db/countAffectedRows';
 import type { Database } from '../../db/database';
 import { readCsv } from '../imports/readCsv';
-import { rejectStagedRows } from '../imports/rejectStagedRows';
 import type { Counts, Reporter } from '../imports/reporter';
 import { buildBillingMonthSql, lockOpenMonths } from './billingMonths';
 import { holdPassagesOfLostTags } from './heldPassages';
 import { parsePassageRow, PASSAGE_COLUMNS } from './parsePassageRow';
 
-const BATCH_ROW_COUNT = 10_000;
+// The batch size, not the file size, sets the peak memory.
+const BATCH_ROW_COUNT = 2500;
 
 // A lateral lookup uses the index, where a plain join may hash a table per batch.
 const STAGED_TAG_JOIN = sql`
   lateral (select id from tags where number = staged.tag_number limit 1) tags on true`;
 
 // Runs after the insert, so it also compares a row with the file's earlier rows.
-const CONFLICT_QUERY = sql`
+const CONFLICT_QUERY = sql<{ line: number; reason: string }>`
   select line, case
     when tags.id is null then format('tag_number "%s" is unknown', tag_number)
     else format('passage_id "%s" is already recorded with different values', staged.id)
@@ -35,7 +35,8 @@ const CONFLICT_QUERY = sql`
     or (stored.tag_id, stored.occurred_at, stored.entry_station,
       stored.exit_station, stored.vehicle_class, stored.amount_cents)
     <> (tags.id, staged.occurred_at, staged.entry_station,
-      staged.exit_station, staged.vehicle_class, staged.amount_cents)`;
+      staged.exit_station, staged.vehicle_class, staged.amount_cents)
+  order by line`;
 
 async function readBatch(rows: AsyncIterator<CopyRow>): Promise<CopyRow[]> {
   const batch: CopyRow[] = [];
@@ -67,7 +68,9 @@ async function insertStagedPassages(
       on conflict do nothing`
   );
   if (insertedCount < stagedCount) {
-    await rejectStagedRows(db, 'staged_passages', CONFLICT_QUERY, reporter);
+    // Not rejectStagedRows: a temp table per batch would exhaust the lock table.
+    const { rows } = await CONFLICT_QUERY.execute(db);
+    for (const { line, reason } of rows) reporter.rejectRow(line, reason);
   }
   await sql`truncate staged_passages`.execute(db);
   return insertedCount;

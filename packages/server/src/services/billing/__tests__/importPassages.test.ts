@@ -83,7 +83,7 @@ test('keeps the first of two rows that share an id', async () => {
 });
 
 test('loads nothing when the file breaks after a whole batch', async () => {
-  const rows = Array.from({ length: 25_000 }, () => account.buildRow());
+  const rows = Array.from({ length: 6000 }, () => account.buildRow());
   const { exitCode } = await server.runImport(
     'passages',
     `${formatCsv(rows)}"unclosed`
