@@ -55,6 +55,9 @@ export default function TripOverview({
           isElectric={legs[0].vehicle.fuel === 'electric'}
         />
         <DestinationParkingSection destination={legs[0].destination} />
+        <AppText variant="caption" color="secondary">
+          {t('trips.plan.credits')}
+        </AppText>
       </>
     );
   }

@@ -16,6 +16,8 @@ export const trips = {
     myPosition: 'My position',
     returnTrip: 'Return trip',
     estimateNotice: 'Estimate for a car',
+    credits:
+      'Routes © OpenStreetMap contributors. Tariffs: OpenTollData (ODbL) and motorway operators.',
     navigate: 'Navigate',
   },
   options: {

@@ -16,6 +16,8 @@ export const trips = {
     myPosition: 'Ma position',
     returnTrip: 'Aller-retour',
     estimateNotice: 'Estimation pour une voiture',
+    credits:
+      'Itinéraires © les contributeurs d’OpenStreetMap. Tarifs : OpenTollData (ODbL) et sociétés d’autoroutes.',
     navigate: 'Démarrer',
   },
   options: {

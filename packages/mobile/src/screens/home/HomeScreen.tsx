@@ -25,7 +25,7 @@ export default function HomeScreen() {
   const navigation = useNavigation();
   const sessionStatus = useSessionStatus();
   const isSignedIn = sessionStatus === 'signed_in';
-  const openTab = (screen: 'Map' | 'Trips' | 'Account') =>
+  const openTab = (screen: 'Map' | 'Account') =>
     navigation.navigate('Tabs', { screen });
 
   return (
@@ -48,7 +48,7 @@ export default function HomeScreen() {
           icon={Route}
           title={t('home.planTrip')}
           subtitle={t('home.planTripHint')}
-          onPress={() => openTab('Trips')}
+          onPress={() => navigation.navigate('PlanTrip')}
         />
       </View>
       <View>
