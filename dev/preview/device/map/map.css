@@ -32,6 +32,7 @@
 }
 
 /* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused field. */
-.map-view ~ div:has([data-testid='map-sheet-handle']) {
+#root div:has([data-testid='map-sheet-handle']) {
   overflow: clip;
+  overflow-clip-margin: 10px;
 }

@@ -21,13 +21,15 @@ export default function SheetNotice({
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <AppText color="secondary">{message}</AppText>
+      <AppText variant="caption" color="secondary">
+        {message}
+      </AppText>
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.xs, paddingTop: spacing.m },
-  action: { marginTop: spacing.m },
+  notice: { gap: spacing.xs, paddingTop: spacing.xs },
+  action: { marginTop: spacing.xs },
 });
