@@ -32,10 +32,13 @@ export function createAuthStandIn() {
     return session;
   }
 
-  function requireSubscriber(request: Request): StandInSubscriber {
+  function requireSession(request: Request): StandInSession {
     const header = request.get('authorization');
-    return getSession(({ accessToken }) => header === `Bearer ${accessToken}`)
-      .subscriber;
+    return getSession(({ accessToken }) => header === `Bearer ${accessToken}`);
+  }
+
+  function requireSubscriber(request: Request): StandInSubscriber {
+    return requireSession(request).subscriber;
   }
 
   router.post('/auth/login', (request, response) => {
@@ -80,6 +83,19 @@ export function createAuthStandIn() {
       const subscriber = buildSubscriber(subscribers.length + 1, tagCount);
       subscribers.push(subscriber);
       return subscriber;
+    },
+    deleteSubscriber(subscriber: StandInSubscriber): void {
+      const email = `${subscriber.user.id}@deleted.invalid`;
+      subscriber.user = { ...subscriber.user, email };
+      sessions = sessions.filter(session => session.subscriber !== subscriber);
+    },
+    endOtherSessions(request: Request): void {
+      const keptSession = requireSession(request);
+      sessions = sessions.filter(
+        session =>
+          session === keptSession ||
+          session.subscriber !== keptSession.subscriber
+      );
     },
     /** The next request gets a 401, and its refresh succeeds. */
     expireAccessTokens(): void {

@@ -15,3 +15,12 @@ export const PASSWORD_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies TextInputProps;
+
+/** Makes the return key move to the next field without closing the keyboard. */
+export function buildNextKeyProps(focusNextField: () => void) {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNextField,
+  } satisfies TextInputProps;
+}

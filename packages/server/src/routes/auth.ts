@@ -8,6 +8,7 @@ import {
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { createMailLimiter } from '../middleware/rateLimiting';
+import { createSignInLimiter } from '../middleware/signInLimiting';
 import { setPasswordFromLink } from '../services/auth/passwordLinks';
 import { requestPasswordReset } from '../services/auth/passwordMail';
 import { endSession, refreshSession } from '../services/auth/sessions';
@@ -15,10 +16,16 @@ import { signIn } from '../services/auth/signIn';
 
 export function createAuthRouter(context: ServerContext): Router {
   const router = Router();
+  const signInLimiter = createSignInLimiter(context);
   const resetLimiter = createMailLimiter(context, 'password_reset');
 
   router.post('/auth/login', async (request, response) => {
-    response.json(await signIn(context, parseInput(loginSchema, request.body)));
+    const credentials = parseInput(loginSchema, request.body);
+    response.json(
+      await signInLimiter.runAttempt(request, () =>
+        signIn(context, credentials)
+      )
+    );
   });
 
   router.post('/auth/refresh', async (request, response) => {

@@ -9,7 +9,7 @@ import { createPlacesRouter } from './places';
 import { createReservationsRouter } from './reservations';
 import { createSupportRouter } from './support';
 import { createTripsRouter } from './trips';
-import { createPasswordPagesRouter } from './pages/password';
+import { createPagesRouter } from './pages';
 
 export const ROUTER_FACTORIES: ((context: ServerContext) => Router)[] = [
   createPlacesRouter,
@@ -21,5 +21,5 @@ export const ROUTER_FACTORIES: ((context: ServerContext) => Router)[] = [
   createParkingRouter,
   createReservationsRouter,
   createSupportRouter,
-  createPasswordPagesRouter,
+  createPagesRouter,
 ];

@@ -5,6 +5,7 @@ import { COUNTRIES, type Country } from './types';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 256;
+export const MAX_NICKNAME_LENGTH = 30;
 
 export const POSTCODE_LENGTH_BY_COUNTRY: Record<Country, number> = {
   FR: 5,
@@ -39,6 +40,27 @@ export const passwordResetConfirmSchema = yup.object({
   token: tokenSchema,
   password: newPasswordSchema,
 });
+
+/** `language` is that of the mail that the request causes. */
+const reauthenticationSchema = yup.object({
+  currentPassword: passwordSchema,
+  language: languageSchema,
+});
+
+export const passwordChangeSchema = reauthenticationSchema.shape({
+  newPassword: newPasswordSchema,
+});
+export type PasswordChangeRequest = yup.InferType<typeof passwordChangeSchema>;
+
+export const emailChangeSchema = reauthenticationSchema.shape({
+  email: emailSchema,
+});
+export type EmailChangeRequest = yup.InferType<typeof emailChangeSchema>;
+
+export const accountDeletionSchema = reauthenticationSchema;
+export type AccountDeletionRequest = yup.InferType<
+  typeof accountDeletionSchema
+>;
 
 export const postalAddressSchema = yup.object({
   line1: createTextSchema(200),
@@ -80,6 +102,12 @@ export const profileSchema = yup.object({
 });
 export type Profile = yup.InferType<typeof profileSchema>;
 
+/** The body of PUT /me. The other fields of a User are read-only. */
+export const userUpdateSchema = profileSchema.shape({
+  email: emailSchema.optional(),
+});
+export type UserUpdateRequest = yup.InferType<typeof userUpdateSchema>;
+
 const FRENCH_PLATE_PATTERN = /^([A-Z]{2})[ -]?(\d{3})[ -]?([A-Z]{2})$/;
 
 /** Accepts any European plate, and casts a French one to AA-123-AA. */
@@ -93,3 +121,10 @@ export const plateSchema = yup
     message: 'invalid_plate',
     excludeEmptyString: true,
   });
+
+/** An absent field keeps its value. An empty or null nickname removes it. */
+export const tagUpdateSchema = yup.object({
+  nickname: yup.string().trim().max(MAX_NICKNAME_LENGTH).nullable(),
+  plate: plateSchema.optional(),
+});
+export type TagUpdateRequest = yup.InferType<typeof tagUpdateSchema>;

@@ -1,5 +1,7 @@
 import type { LocalizedText, VehicleClass } from '../core';
 
+export const DATA_EXPORT_FILE_NAME = 'voiela-export.json';
+
 export const COUNTRIES = ['FR', 'BE'] as const;
 export type Country = (typeof COUNTRIES)[number];
 

@@ -13,7 +13,7 @@ import Section from '../Section';
 const MOTORCYCLE_CLASS = 5;
 
 function formatTitle({ tag, vehicle }: TagOption): string {
-  return [vehicle?.name ?? tag.nickname, tag.plate].filter(Boolean).join(' · ');
+  return [tag.nickname ?? vehicle?.name, tag.plate].filter(Boolean).join(' · ');
 }
 
 interface TagChoicesProps {

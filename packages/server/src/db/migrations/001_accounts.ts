@@ -89,6 +89,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on tags (user_id);
 
+    -- Finished losses, blocks and suspensions. Billing needs them, since a
+    -- reactivation clears deactivated_at and lost_at.
+    create table tag_inactive_periods (
+      tag_id uuid not null references tags on delete cascade,
+      started_at timestamptz not null,
+      ended_at timestamptz not null check (ended_at >= started_at),
+      was_lost boolean not null
+    );
+    create index on tag_inactive_periods (tag_id);
+
     create table auth_sessions (
       id uuid primary key default gen_random_uuid(),
       user_id uuid not null references users,
@@ -122,5 +132,24 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
     create index on password_links (user_id);
+
+    create table email_changes (
+      user_id uuid primary key references users,
+      new_email text not null,
+      language text not null,
+      -- Null until the job mails the link.
+      token_hash bytea unique,
+      expires_at timestamptz not null
+    );
+
+    -- A row is deleted once it is mailed.
+    create table security_notices (
+      id uuid primary key default gen_random_uuid(),
+      kind text not null
+        check (kind in ('password_changed', 'email_changed', 'account_deleted')),
+      email text not null,
+      language text not null,
+      created_at timestamptz not null
+    );
   `.execute(db);
 }

@@ -1,5 +1,6 @@
 import type {
   FeeKind,
+  Language,
   LocalizedText,
   PostalAddress,
   SubscriptionStatus,
@@ -81,6 +82,12 @@ export interface AccountsTables {
     deactivatedAt: Date | null;
     lostAt: Date | null;
   };
+  tagInactivePeriods: {
+    tagId: string;
+    startedAt: Date;
+    endedAt: Date;
+    wasLost: boolean;
+  };
   authSessions: {
     id: Generated<string>;
     userId: string;
@@ -96,6 +103,20 @@ export interface AccountsTables {
     issuedAt: Date;
   };
   loginAttempts: { emailHash: Buffer; attemptCount: number; expiresAt: Date };
+  emailChanges: {
+    userId: string;
+    newEmail: string;
+    language: Language;
+    tokenHash: Buffer | null;
+    expiresAt: Date;
+  };
+  securityNotices: {
+    id: Generated<string>;
+    kind: 'password_changed' | 'email_changed' | 'account_deleted';
+    email: string;
+    language: Language;
+    createdAt: Date;
+  };
   passwordLinks: {
     tokenHash: Buffer;
     userId: string;

@@ -88,6 +88,22 @@ const STYLE_ELEMENT = html`<style>
     color: var(--on-action);
     font-weight: 600;
   }
+  strong {
+    overflow-wrap: anywhere;
+  }
+  .destructive {
+    background: var(--error);
+  }
+  .consent {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    font-weight: 400;
+  }
+  .consent input {
+    flex: 0 0 24px;
+    margin: 0;
+  }
 </style>`;
 
 export interface Page {
@@ -103,6 +119,11 @@ export function getPageLanguage(request: Request): Language {
   const requested =
     request.query.lang ?? request.acceptsLanguages(...LANGUAGES);
   return requested === 'en' ? 'en' : 'fr';
+}
+
+export function getLinkToken(request: Request): string {
+  const { token } = request.query;
+  return typeof token === 'string' ? token : '';
 }
 
 export function renderAlert(message: string | undefined): Html {

@@ -7,7 +7,7 @@ import {
   passwordResetConfirmSchema,
   passwordResetSchema,
 } from '@voiela/shared';
-import { Router, type Request } from 'express';
+import { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { createMailLimiter } from '../../middleware/rateLimiting';
 import {
@@ -15,7 +15,12 @@ import {
   setPasswordFromLink,
 } from '../../services/auth/passwordLinks';
 import { requestPasswordReset } from '../../services/auth/passwordMail';
-import { getPageLanguage, parseFormBody, sendPage } from './layout';
+import {
+  getLinkToken,
+  getPageLanguage,
+  parseFormBody,
+  sendPage,
+} from './layout';
 import {
   renderExpiredLinkPage,
   renderForgotPage,
@@ -25,11 +30,6 @@ import {
 } from './passwordViews';
 
 const setPasswordFormSchema = passwordResetConfirmSchema.pick(['password']);
-
-function getLinkToken(request: Request): string {
-  const { token } = request.query;
-  return typeof token === 'string' ? token : '';
-}
 
 export function createPasswordPagesRouter(context: ServerContext): Router {
   const router = Router();

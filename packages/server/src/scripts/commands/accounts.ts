@@ -70,8 +70,8 @@ export function registerAccountsCommands(cli: Cli): void {
     .action((email: string) =>
       cli.runMutation(async ({ db }) => {
         const user = await getUserByEmail(db, email);
-        await clearLoginAttempts(db, user.email);
-        return { 'users unlocked': 1 };
+        const hadAttempts = await clearLoginAttempts(db, user.email);
+        return { 'users unlocked': Number(hadAttempts) };
       })
     );
 }

@@ -4,12 +4,17 @@ import {
   runBulkTransaction,
   type BulkTransaction,
 } from '../../db/bulkTransaction';
+import { countAffectedRows } from '../../db/countAffectedRows';
 import { readCsv } from '../imports/readCsv';
 import type { Counts, Reporter } from '../imports/reporter';
 import { mergeStagedSubscribers } from './mergeStagedSubscribers';
 import { getOperator } from './operator';
 import { parseSubscriberRow, SUBSCRIBER_COLUMNS } from './parseSubscriberRow';
 import { rejectSubscriberConflicts } from './rejectSubscriberConflicts';
+
+const skipDeletedUsersQuery = sql`
+  delete from staged_subscribers staged using users
+  where users.customer_ref = staged.customer_ref and users.deleted_at is not null`;
 
 async function stageSubscribers(
   { db, copyRows }: BulkTransaction,
@@ -60,7 +65,15 @@ export async function importSubscribers(
   await getOperator(db);
   return runBulkTransaction(pool, 'import subscribers', async transaction => {
     await stageSubscribers(transaction, source, reporter);
+    // First, so that a deleted account's row does not claim its former email.
+    const skippedCount = await countAffectedRows(
+      transaction.db,
+      skipDeletedUsersQuery
+    );
     await rejectSubscriberConflicts(transaction.db, reporter);
-    return mergeStagedSubscribers(transaction.db);
+    return {
+      ...(await mergeStagedSubscribers(transaction.db)),
+      'rows of deleted accounts skipped': skippedCount,
+    };
   });
 }

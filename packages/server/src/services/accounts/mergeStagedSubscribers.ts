@@ -5,10 +5,6 @@ import type { Database } from '../../db/database';
 import { countAffectedRows } from '../../db/countAffectedRows';
 import type { Counts } from '../imports/reporter';
 
-const skipDeletedUsersQuery = sql`
-  delete from staged_subscribers staged using users
-  where users.customer_ref = staged.customer_ref and users.deleted_at is not null`;
-
 const mergedUserValues = sql`(
   case when 'email' = any (users.edited_fields)
     then users.email else excluded.email end,
@@ -58,7 +54,6 @@ const upsertTagsQuery = sql`
     or tags.start_date <> excluded.start_date`;
 
 export async function mergeStagedSubscribers(db: Database): Promise<Counts> {
-  const skippedCount = await countAffectedRows(db, skipDeletedUsersQuery);
   const counts = {
     'customers written': await countAffectedRows(db, upsertUsersQuery),
     'subscriptions written': await countAffectedRows(
@@ -66,7 +61,6 @@ export async function mergeStagedSubscribers(db: Database): Promise<Counts> {
       upsertSubscriptionsQuery
     ),
     'tags written': await countAffectedRows(db, upsertTagsQuery),
-    'rows of deleted accounts skipped': skippedCount,
   };
   await sql`analyze users, subscriptions, tags`.execute(db);
   return counts;

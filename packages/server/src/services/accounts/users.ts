@@ -5,7 +5,8 @@ import type { Tables } from '../../db/tables';
 
 export type UserRow = Selectable<Tables['users']>;
 
-function selectUsers(db: Database) {
+/** Leaves out deleted accounts. */
+export function selectUsers(db: Database) {
   return db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
 }
 
@@ -42,11 +43,27 @@ export async function getUserByEmail(
   return row;
 }
 
+function requireUserRow(row: UserRow | undefined): UserRow {
+  if (!row) throw new ApiError('not_found', 'User not found.');
+  return row;
+}
+
+export async function getUserRow(
+  db: Database,
+  userId: string
+): Promise<UserRow> {
+  const query = selectUsers(db).where('id', '=', userId);
+  return requireUserRow(await query.executeTakeFirst());
+}
+
+export async function lockUserRow(
+  trx: Database,
+  userId: string
+): Promise<UserRow> {
+  const query = selectUsers(trx).where('id', '=', userId).forNoKeyUpdate();
+  return requireUserRow(await query.executeTakeFirst());
+}
+
 export async function getUser(db: Database, userId: string): Promise<User> {
-  const row = await selectUsers(db)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', 'User not found.')
-    );
-  return toUser(row);
+  return toUser(await getUserRow(db, userId));
 }

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { SECURITY_NOTICE_TTL_MS } from './securityNotices';
 import { REFRESH_TOKEN_TTL_MS } from './sessions';
 
 export async function deleteExpiredCredentials({
@@ -10,6 +11,11 @@ export async function deleteExpiredCredentials({
   await db.deleteFrom('authSessions').where('rotatedAt', '<', cutoff).execute();
   await db.deleteFrom('authTokens').where('issuedAt', '<', cutoff).execute();
   await db.deleteFrom('passwordLinks').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('emailChanges').where('expiresAt', '<', now).execute();
+  await db
+    .deleteFrom('securityNotices')
+    .where('createdAt', '<', new Date(now.getTime() - SECURITY_NOTICE_TTL_MS))
+    .execute();
   await db.deleteFrom('loginAttempts').where('expiresAt', '<', now).execute();
   await db
     .deleteFrom('rateLimits')

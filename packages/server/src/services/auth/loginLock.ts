@@ -44,12 +44,14 @@ export async function recordLoginAttempt(
   }
 }
 
+/** Returns false if `email` had no recorded attempt. */
 export async function clearLoginAttempts(
   db: Database,
   email: string
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const { numDeletedRows } = await db
     .deleteFrom('loginAttempts')
     .where('emailHash', '=', hashSecret(email))
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }

@@ -1,11 +1,12 @@
 // One-time links that set a user's first or forgotten password.
 
 import { ApiError, DAY_MS, HOUR_MS } from '@voiela/shared';
-import { requireSetting } from '../../config/requireSetting';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { buildPageUrl } from './buildPageUrl';
 import { clearLoginAttempts } from './loginLock';
 import { hashPassword } from './passwords';
+import { revokeCredentials } from './revokeCredentials';
 import { generateToken, hashSecret } from './secrets';
 
 export type PasswordLinkPurpose = 'invitation' | 'reset';
@@ -20,8 +21,8 @@ export async function createPasswordLink(
   user: { id: string; email: string },
   purpose: PasswordLinkPurpose
 ): Promise<string> {
-  const baseUrl = requireSetting(config, 'PUBLIC_URL').replace(/\/$/, '');
   const token = generateToken();
+  const url = buildPageUrl(config, `/password/set?token=${token}`);
   await db
     .insertInto('passwordLinks')
     .values({
@@ -31,7 +32,7 @@ export async function createPasswordLink(
       expiresAt: new Date(getCurrentTime().getTime() + LINK_TTL_MS[purpose]),
     })
     .execute();
-  return `${baseUrl}/password/set?token=${token}`;
+  return url;
 }
 
 /** Returns the link's user, or throws `invalid_link`. Locks both rows. */
@@ -63,14 +64,7 @@ export async function setPasswordFromLink(
       .set({ passwordHash: await hashPassword(password) })
       .where('id', '=', user.id)
       .execute();
-    await trx
-      .deleteFrom('passwordLinks')
-      .where('userId', '=', user.id)
-      .execute();
-    await trx
-      .deleteFrom('authSessions')
-      .where('userId', '=', user.id)
-      .execute();
+    await revokeCredentials(trx, user.id);
     await clearLoginAttempts(trx, user.email);
   });
 }

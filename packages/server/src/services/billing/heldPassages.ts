@@ -15,11 +15,16 @@ export function holdPassagesOfLostTags(
   return countAffectedRows(
     db,
     sql`
+      with losses (tag_id, lost_at, found_at) as (
+        select id, lost_at, 'infinity' from tags where lost_at is not null
+        union all
+        select tag_id, started_at, ended_at from tag_inactive_periods where was_lost
+      )
       update charges set status = 'held', billing_month = null
-      from tags
-      where tags.lost_at is not null and charges.tag_id = tags.id
-        and charges.occurred_at > tags.lost_at and charges.kind = 'toll'
-        and charges.status = 'billable'
+      from losses
+      where charges.tag_id = losses.tag_id
+        and charges.occurred_at > lost_at and charges.occurred_at < found_at
+        and charges.kind = 'toll' and charges.status = 'billable'
         and charges.billing_month >= ${firstOpenMonth}`
   );
 }

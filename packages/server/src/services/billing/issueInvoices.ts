@@ -25,6 +25,7 @@ function buildUsageQuery({ firstOpenMonth, month }: BillingPeriod) {
 // A `monthly` fee is due if the tag and its account were active at any time in
 // the month. least() ignores nulls.
 function buildFeesQuery(month: string) {
+  const { start, end } = getParisMonthRange(month);
   return sql`
     with plan_tags as (
       select tags.id as tag_id, tags.start_date, fee_kind, fee_cents,
@@ -34,10 +35,16 @@ function buildFeesQuery(month: string) {
       join users on users.id = tags.user_id
       join subscriptions on subscriptions.user_id = tags.user_id
       join plans on plans.code = subscriptions.plan_code
+    ), reactivated_tags as (
+      select tag_id, range_agg(tstzrange(started_at, ended_at)) as inactive_periods
+      from tag_inactive_periods group by tag_id
     ), fees as (
-      select tag_id, ${month} as month, fee_cents from plan_tags
+      select tag_id, ${month} as month, fee_cents
+      from plan_tags left join reactivated_tags using (tag_id)
       where fee_kind = 'monthly' and start_date <= ${getLastDate(month)}
-        and active_until > ${getParisMonthRange(month).start}
+        and active_until > ${start}
+        and (inactive_periods is null or not tstzrange(${start}, ${end})
+          <@ (inactive_periods + tstzmultirange(tstzrange(active_until, null))))
       union all
       select tag_id, month, fee_cents from plan_tags join due_usage using (tag_id)
       where fee_kind = 'month_used'

@@ -27,6 +27,8 @@ export interface Sender {
 export interface RateLimiter {
   /** Counts one use by `key`. Throws RateLimitError past the limit. */
   consume: (key: string) => Promise<void>;
+  /** Cancels one use that `consume` counted. */
+  refund: (key: string) => Promise<void>;
 }
 
 export class RateLimitError extends ApiError {
@@ -56,10 +58,14 @@ export function createRateLimiter(
     duration: limit.windowSeconds,
     inMemoryBlockOnConsumed: limit.maxCount + 1,
   });
+  const hashKey = (key: string) => hashSecret(key).toString('base64');
   return {
+    async refund(key) {
+      await limiter.reward(hashKey(key));
+    },
     async consume(key) {
       try {
-        await limiter.consume(hashSecret(key).toString('base64'));
+        await limiter.consume(hashKey(key));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new RateLimitError(limit, Math.ceil(error.msBeforeNext / 1000));
