@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@voiela/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { insertCarPark } from '../../fixtures/carPark';
+import { CAR_PARK, insertCarPark } from '../../fixtures/carPark';
 import { startParkingHarness } from './parkingHarness';
 
 const { server, gateway, createDriver, advanceTime } =
@@ -28,6 +28,14 @@ describe('after a stay of 90 minutes', () => {
     expect(await driver.pressExit(id, press)).toEqual(session);
     expect(driver.listOpenings('exit')).toHaveLength(1);
     expect(await driver.listCharges()).toEqual([{ id, amountCents: 380 }]);
+  });
+
+  test('the trip report lists the stay', async () => {
+    await driver.pressExit(id);
+    const { text } = await driver.api
+      .get('/consumption/report')
+      .query({ from: '2026-06-10', to: '2026-06-10', format: 'csv' });
+    expect(text).toContain(CAR_PARK.name);
   });
 
   test('different presses at once open one barrier', async () => {
@@ -102,6 +110,17 @@ describe('after a stay of 90 minutes', () => {
     gateway.stays.get(id).enteredAt = new Date('2026-05-31T09:00:00Z');
     expect((await driver.pressExit(id)).amountCents).toBe(10 * 2400 + 200);
   });
+});
+
+test("the next invoice has the stay and the plan's fee", async () => {
+  server.setTime('2026-01-20T10:00:00Z');
+  const { id } = await driver.pressEnter();
+  advanceTime(3 * HOUR_MS);
+  await driver.pressExit(id);
+  server.setTime('2026-02-02T10:00:00Z');
+  await server.runOps('bill', '--month', '2026-01');
+  const { body } = await driver.api.get('/invoices');
+  expect(body.items).toMatchObject([{ totalCents: 550 + 200 }]);
 });
 
 test('a stay outlives its car park', async () => {

@@ -73,6 +73,18 @@ describe('an entry that opened the barrier but failed', () => {
   });
 });
 
+test('a late record of a denied, replaced entry costs nothing', async () => {
+  const enteredAt = server.context.getCurrentTime();
+  driver.setBarrierMode('proxy_timeout');
+  const { id, tagNumber } = await driver.pressEnter();
+  advanceTime(HOUR_MS);
+  driver.setBarrierMode('normal');
+  await driver.pressEnter();
+  gateway.stays.set(id, { tagNumber, enteredAt, exitedAt: enteredAt });
+  await settleAfter(HOUR_MS);
+  expect(await driver.listCharges()).toEqual([]);
+});
+
 test('an exit whose answer was lost is billed up to the opening', async () => {
   const { id } = await driver.pressEnter();
   advanceTime(HOUR_MS);

@@ -1,5 +1,6 @@
 // A session that has not closed: its timer, its terms and the Exit button.
 
+import { useNavigation } from '@react-navigation/native';
 import { isStayRunning } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { getParkingPhase } from '../../helpers/parkingDisplay';
@@ -23,7 +24,8 @@ interface OpenSessionProps {
 
 export default function OpenSession({ tracked }: OpenSessionProps) {
   const { t } = useTranslation();
-  const { session } = tracked;
+  const navigation = useNavigation();
+  const { session, queuedExit } = tracked;
   const exit = useParkingExit(session);
   const isSignedIn = useSessionStatus() === 'signed_in';
   const isConnected = useIsOnline() && isSignedIn;
@@ -32,6 +34,8 @@ export default function OpenSession({ tracked }: OpenSessionProps) {
   const phase =
     exit.isSending && isConnected ? 'exiting' : getParkingPhase(tracked);
   const isOpening = phase === 'exiting' && isConnected;
+  // With an expired sign-in, Exit queues the press and then gives way to Sign in.
+  const canExit = isStayRunning(session) && (isSignedIn || !queuedExit);
   const footer = (
     <>
       <FooterNotices>
@@ -41,7 +45,13 @@ export default function OpenSession({ tracked }: OpenSessionProps) {
       {(phase !== 'parked' || !isConnected || !!exit.error) && (
         <IntercomButton phone={session.carPark.intercomPhone} />
       )}
-      {isStayRunning(session) && (
+      {!canExit && !isSignedIn && (
+        <Button
+          label={t('parking.signIn')}
+          onPress={() => navigation.navigate('SignIn', { shouldGoBack: true })}
+        />
+      )}
+      {canExit && (
         <Button
           label={t(isOpening ? 'parking.opening' : 'parking.exit')}
           isLoading={isOpening || exit.isConfirming}

@@ -1,6 +1,5 @@
 // Tells the driver what has happened to an open session, and what to do next.
 
-import { useNavigation } from '@react-navigation/native';
 import type { BarrierFailureReason } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import type { ParkingPhase } from '../../helpers/parkingDisplay';
@@ -17,7 +16,6 @@ export default function SessionBanner({
   failureReason,
 }: SessionBannerProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isSignedIn = useSessionStatus() === 'signed_in';
 
   if (!isSignedIn) {
@@ -29,10 +27,6 @@ export default function SessionBanner({
             ? 'parking.exitQueuedSignedOut'
             : 'parking.signedOut'
         )}
-        action={{
-          label: t('parking.signIn'),
-          onPress: () => navigation.navigate('SignIn', { shouldGoBack: true }),
-        }}
       />
     );
   }

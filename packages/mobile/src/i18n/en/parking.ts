@@ -60,9 +60,9 @@ export const parking = {
   exitQueued:
     'Your exit is waiting for a network and will be sent again automatically. If the barrier stays closed, use the intercom.',
   exitQueuedSignedOut:
-    'Your exit is saved. Sign in again to send it, or use the intercom.',
+    'Your exit request is waiting. Sign in again to send it, or use the intercom.',
   signedOut:
-    'Your sign-in has expired. Sign in again to exit, or use the intercom.',
+    'Your sign-in has expired. To exit, you will need to sign in again or use the intercom.',
   signIn: 'Sign in again',
   exitExpired:
     'Your request arrived too late to open the barrier. Press Exit again once you are at it.',

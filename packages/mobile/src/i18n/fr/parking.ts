@@ -61,9 +61,9 @@ export const parking = {
   exitQueued:
     'Sortie en attente de réseau : elle sera renvoyée automatiquement. Si la barrière reste fermée, utilisez l’interphone.',
   exitQueuedSignedOut:
-    'Sortie enregistrée. Reconnectez-vous pour l’envoyer, ou utilisez l’interphone.',
+    'Votre demande de sortie attend. Reconnectez-vous pour l’envoyer, ou utilisez l’interphone.',
   signedOut:
-    'Votre connexion a expiré. Reconnectez-vous pour sortir, ou utilisez l’interphone.',
+    'Votre session a expiré. Pour sortir, il faudra vous reconnecter ou utiliser l’interphone.',
   signIn: 'Me reconnecter',
   exitExpired:
     'Votre demande est arrivée trop tard pour ouvrir la barrière. Appuyez de nouveau sur Sortir quand vous êtes devant elle.',
