@@ -2,11 +2,13 @@
 
 import { useHelpPrefetch } from '../hooks/useHelp';
 import { useParkingSync } from '../hooks/useParkingSync';
+import { useReservationSync } from '../hooks/useReservations';
 import { useTokenRevocation } from '../hooks/useSession';
 
 export default function BackgroundTasks() {
   useTokenRevocation();
   useHelpPrefetch();
   useParkingSync();
+  useReservationSync();
   return null;
 }

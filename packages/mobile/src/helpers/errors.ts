@@ -23,6 +23,9 @@ export function isTransientError(error: unknown): boolean {
 /** Returns the text to show to the user. */
 export function translateError(t: TFunction, error: unknown): string {
   if (error instanceof NetworkError) return t('common.networkError');
+  if (error instanceof ApiError && error.code === 'partner_refused') {
+    return error.message;
+  }
   return t(
     `errors.${error instanceof ApiError ? error.code : 'internal_error'}`
   );

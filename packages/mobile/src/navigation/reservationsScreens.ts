@@ -1,1 +1,7 @@
-export const RESERVATIONS_SCREENS = {};
+import ReservationScreen from '../screens/reservations/ReservationScreen';
+import ReserveParkingScreen from '../screens/reservations/ReserveParkingScreen';
+
+export const RESERVATIONS_SCREENS = {
+  ReserveParking: ReserveParkingScreen,
+  Reservation: ReservationScreen,
+};

@@ -11,6 +11,7 @@ import { v4 as createUuid } from 'uuid';
 import { getDevice, type PickedFile } from '../context/deviceServices';
 import { NetworkError } from '../helpers/errors';
 import { useSendingTicketsStore } from '../stores/sendingTicketsStore';
+import { getSignedInUserId } from '../stores/sessionStore';
 import { useSupportStore, type OutboxTicket } from '../stores/supportStore';
 import {
   deleteAttachment,
@@ -19,7 +20,7 @@ import {
   listOtherDrafts,
   saveSupportState,
 } from './supportDrafts';
-import { fetchTickets, getSignedInUserId, postTicket } from './tickets';
+import { fetchTickets, postTicket } from './tickets';
 
 const MAX_SENT_TICKETS = 100;
 

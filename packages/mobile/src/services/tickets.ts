@@ -6,7 +6,7 @@ import {
 } from '@voiela/shared';
 import type { AxiosRequestConfig } from 'axios';
 import { getDevice } from '../context/deviceServices';
-import { useSessionStore } from '../stores/sessionStore';
+import { getSignedInUserId } from '../stores/sessionStore';
 import type { OutboxTicket } from '../stores/supportStore';
 import { sendRequest } from './http';
 import { executeRequest } from './transport';
@@ -15,12 +15,6 @@ const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export async function fetchTickets(): Promise<Ticket[]> {
   return (await sendRequest<ListResponse<Ticket>>({ url: '/tickets' })).items;
-}
-
-/** Returns null for a visitor, and for an expired session. */
-export function getSignedInUserId(): string | null {
-  const { user, tokens } = useSessionStore.getState();
-  return user && tokens ? user.id : null;
 }
 
 async function buildTicketRequest(

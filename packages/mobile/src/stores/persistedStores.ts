@@ -2,6 +2,10 @@
 
 import { useParkingStore } from './parkingStore';
 import { useRecentSearchesStore } from './recentSearchesStore';
+import {
+  useAccountReservationsStore,
+  useVisitorReservationsStore,
+} from './reservationsStore';
 import { useSavedTripsStore } from './savedTripsStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
@@ -19,11 +23,13 @@ export const DEVICE_STORES: PersistedStore[] = [
   useSettingsStore,
   useVehiclesStore,
   useSavedTripsStore,
+  useVisitorReservationsStore,
 ];
 
 /** Reset at sign-out, and when a different user signs in. */
 export const USER_STORES: PersistedStore[] = [
   useParkingStore,
+  useAccountReservationsStore,
   useSupportStore,
   useRecentSearchesStore,
 ];

@@ -39,3 +39,9 @@ export function selectSessionStatus({
 export function selectUserId({ user }: SessionState): string | null {
   return user?.id ?? null;
 }
+
+/** Returns null for a visitor, and for an expired session. */
+export function getSignedInUserId(): string | null {
+  const { user, tokens } = useSessionStore.getState();
+  return user && tokens ? user.id : null;
+}

@@ -1,7 +1,6 @@
 export const reservations = {
   reserve: 'Reserve',
   formTitle: 'Reserve parking',
-  periodSection: 'Times',
   from: 'Arrival',
   to: 'Departure',
   vehicle: 'Vehicle',
@@ -32,13 +31,11 @@ export const reservations = {
   accessCode: 'Access code',
   accessCodeHint: 'Enter it at the gate. It stays readable without a network.',
   maxHeight: 'Height limit',
-  heightInMetres: '{{height}} m',
   pendingNotice:
     'The partner has not answered yet. We keep asking and will email you, so there is no need to book twice.',
   unacknowledgedNotice:
     'We will check your request as soon as the connection allows, so there is no need to book twice.',
   cancellationNotices: {
-    user: 'You cancelled this reservation.',
     refused: 'The partner refused this reservation.',
     price_changed: 'The price changed before the confirmation.',
     no_response: 'The request could not be confirmed.',
@@ -54,6 +51,7 @@ export const reservations = {
   cancel: 'Cancel reservation',
   cancelTitle: 'Cancel this reservation?',
   cancelMessage: '{{name}}, {{period}}. The space will be released at no cost.',
+  cancelling: 'Cancelling…',
   keep: 'Keep it',
   cancelled: 'Reservation cancelled.',
   cancelUnconfirmed:
@@ -63,8 +61,8 @@ export const reservations = {
   missingMessage: 'Your reservations are in the Trips tab.',
   upcomingSection: 'Upcoming reservations',
   pastSection: 'Past reservations',
-  emptyTitle: 'No upcoming reservations',
-  emptyMessage: 'Choose a partner car park on the map.',
+  syncFailed: 'Reservations could not be refreshed.',
+  noUpcoming: 'No upcoming reservations',
   showAll: 'Show all ({{total}})',
 };
 

@@ -1,7 +1,6 @@
 export const reservations = {
   reserve: 'Réserver',
   formTitle: 'Réserver une place',
-  periodSection: 'Horaires',
   from: 'Arrivée',
   to: 'Départ',
   vehicle: 'Véhicule',
@@ -32,13 +31,11 @@ export const reservations = {
   accessCode: 'Code d’accès',
   accessCodeHint: 'À saisir à la borne. Il reste lisible sans réseau.',
   maxHeight: 'Hauteur maximale',
-  heightInMetres: '{{height}} m',
   pendingNotice:
     'Le partenaire n’a pas encore répondu. Nous le relançons et vous prévenons par e-mail : inutile de réserver une seconde fois.',
   unacknowledgedNotice:
     'Nous vérifions votre demande dès que la connexion le permet : inutile de réserver une seconde fois.',
   cancellationNotices: {
-    user: 'Vous avez annulé cette réservation.',
     refused: 'Le partenaire a refusé cette réservation.',
     price_changed: 'Le prix a changé avant la confirmation.',
     no_response: 'La demande n’a pas pu être confirmée.',
@@ -54,6 +51,7 @@ export const reservations = {
   cancel: 'Annuler la réservation',
   cancelTitle: 'Annuler cette réservation ?',
   cancelMessage: '{{name}}, {{period}}. La place sera libérée, sans frais.',
+  cancelling: 'Annulation en cours…',
   keep: 'Conserver',
   cancelled: 'Réservation annulée.',
   cancelUnconfirmed:
@@ -63,8 +61,8 @@ export const reservations = {
   missingMessage: 'Retrouvez vos réservations dans l’onglet Trajets.',
   upcomingSection: 'Réservations à venir',
   pastSection: 'Réservations passées',
-  emptyTitle: 'Aucune réservation à venir',
-  emptyMessage: 'Sur la carte, choisissez la catégorie À réserver.',
+  syncFailed: 'Les réservations n’ont pas pu être actualisées.',
+  noUpcoming: 'Aucune réservation à venir',
   showAll: 'Tout afficher ({{total}})',
 };
 

@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import PastReservationsSection from '../../components/reservations/PastReservationsSection';
+import UpcomingReservationsSection from '../../components/reservations/UpcomingReservationsSection';
 import Screen from '../../components/Screen';
 import SavedTripsSection from '../../components/trips/SavedTripsSection';
 import VehiclesSection from '../../components/vehicles/VehiclesSection';
@@ -18,8 +20,10 @@ export default function TripsScreen() {
         label={t('trips.plan.title')}
         onPress={() => navigation.navigate('PlanTrip')}
       />
+      <UpcomingReservationsSection />
       <SavedTripsSection />
       <VehiclesSection />
+      <PastReservationsSection />
     </Screen>
   );
 }
