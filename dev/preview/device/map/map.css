@@ -32,7 +32,6 @@
 }
 
 /* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused field. */
-#root div:has([data-testid='map-sheet-handle']) {
-  overflow: clip;
-  overflow-clip-margin: 10px;
+.map-view ~ div:has([data-testid='map-sheet-handle']) {
+  overflow: clip !important;
 }
