@@ -148,3 +148,13 @@ test("signing out removes the subscriber's reservations from the phone", async (
     )
   );
 });
+
+test('a past reservation deleted from the list stays deleted after a refresh', async () => {
+  await bookAsSubscriber();
+  await pressButton('Annuler la réservation');
+  await pressButton('Supprimer de la liste');
+  await app.restart();
+  await openTab('Trajets');
+  await expectText('Aucune réservation à venir');
+  expect(screen.queryAllByText('Cordeliers').length).toBe(0);
+});

@@ -1,3 +1,4 @@
+import { enqueueJob } from '@voiela/server/src/services/queue/enqueueJob';
 import { deleteExpiredReservationData } from '@voiela/server/src/services/reservations/deleteExpiredReservationData';
 import {
   eraseUserReservationData,
@@ -243,6 +244,15 @@ describe('import partner', () => {
       exitCode: 1,
       output: expect.stringMatching(/401.*PARTNER_KEY/),
     });
+  });
+
+  test('the scheduled job updates the car parks', async () => {
+    partner.carParks[0].capacity = 250;
+    await enqueueJob(db, 'refresh_partner', {});
+    await server.runQueuedJobs();
+    expect(await listPartnerPlaces(server.api)).toMatchObject([
+      { details: { capacity: 250 } },
+    ]);
   });
 
   test('an empty list removes no car park', async () => {

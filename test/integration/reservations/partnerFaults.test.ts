@@ -4,6 +4,7 @@ import { PERIOD, startReservationHarness } from './reservationHarness';
 
 const {
   server,
+  partner,
   postQuote,
   buildRequest,
   postReservation,
@@ -66,6 +67,19 @@ describe('a booking without a usable response', () => {
       response.status(status).send(body)
     );
     expect((await postReservation(request)).body.state).toBe('pending');
+  });
+
+  test('is settled by the job if its first request never ends', async () => {
+    const request = await buildRequest();
+    let heldResponse;
+    await replacePartner((_request, response) => (heldResponse = response));
+    const responsePromise = Promise.resolve(postReservation(request));
+    await vi.waitUntil(() => heldResponse, 40_000);
+    Object.assign(config, partner.settings);
+    await server.runQueuedJobs();
+    expect((await getReservation(request)).state).toBe('confirmed');
+    heldResponse.destroy();
+    await responsePromise;
   });
 
   test('is cancelled at its start, and released later', async () => {

@@ -18,6 +18,7 @@ import {
 import { useRef, useState } from 'react';
 import { fetchQuote } from '../services/reservations';
 import { submitReservation } from '../services/reservationSync';
+import { hideToast } from '../stores/toastStore';
 import { useIsOnline } from './useIsOnline';
 import { useReservationEntries } from './useReservations';
 
@@ -94,8 +95,10 @@ export function useReservationBooking(placeId: string) {
 
   // The ref keeps a double tap from booking twice.
   function bookQuote(values: ReservationFormValues): void {
-    if (!currentQuote || isInFlightRef.current) return;
+    if (!currentQuote || isBooking || isInFlightRef.current) return;
     isInFlightRef.current = true;
+    // A cancellation's toast must not appear over the new reservation.
+    hideToast();
     mutation.mutate(
       { quote: currentQuote, values },
       { onSettled: () => (isInFlightRef.current = false) }

@@ -1,12 +1,15 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { isReservationUpcoming, MINUTE_MS, SECOND_MS } from '@voiela/shared';
+import { useTranslation } from 'react-i18next';
 import { buildUserQueryKey } from '../services/queryClient';
 import { synchronizeReservations } from '../services/reservationSync';
 import {
+  setEntryHidden,
   useAccountReservationsStore,
   useVisitorReservationsStore,
 } from '../stores/reservationsStore';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
 import { useSessionStatus } from './useSession';
 
 const PENDING_POLL_INTERVAL_MS = 5 * SECOND_MS;
@@ -27,7 +30,10 @@ export function useReservationEntries() {
       isReservationUpcoming(reservation)
     ),
     pastEntries: entries
-      .filter(({ reservation }) => !isReservationUpcoming(reservation))
+      .filter(
+        ({ reservation, isHidden }) =>
+          !isHidden && !isReservationUpcoming(reservation)
+      )
       .reverse(),
   };
 }
@@ -36,6 +42,18 @@ export function useReservationEntry(reservationId: string) {
   return useReservationEntries().entries.find(
     ({ reservation }) => reservation.id === reservationId
   );
+}
+
+/** Removes a past reservation from the phone's list, and offers to undo it. */
+export function useHideReservation(reservationId: string): () => void {
+  const { t } = useTranslation();
+  return () => {
+    void setEntryHidden(reservationId, true);
+    showToast(t('reservations.hidden'), {
+      label: t('reservations.restore'),
+      onPress: () => void setEntryHidden(reservationId, false),
+    });
+  };
 }
 
 /** The query only schedules the synchronization; the stores hold the data. */

@@ -19,12 +19,15 @@ export interface ReservationEntry {
   secret: string | null;
   /** Set until the server has answered the request that books this quote. */
   unacknowledgedQuoteId: string | null;
+  /** The user deleted this past reservation from the phone's list. */
+  isHidden?: boolean;
 }
 
 const entrySchema = yup.object({
   reservation: reservationSchema.required(),
   secret: yup.string().nullable().defined(),
   unacknowledgedQuoteId: yup.string().nullable().defined(),
+  isHidden: yup.boolean(),
 });
 
 function createEntryStore(options: { name: string; isSecure?: boolean }) {
@@ -75,6 +78,14 @@ export function removeEntries(
 ): Promise<void> {
   return updateEntries(entries =>
     entries.filter(({ reservation }) => !isMatch(reservation))
+  );
+}
+
+export function setEntryHidden(id: string, isHidden: boolean): Promise<void> {
+  return updateEntries(entries =>
+    entries.map(entry =>
+      entry.reservation.id === id ? { ...entry, isHidden } : entry
+    )
   );
 }
 

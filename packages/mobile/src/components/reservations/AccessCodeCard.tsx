@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import AppText from '../AppText';
 import HeroCard from '../HeroCard';
 
+// A longer code does not fit a small phone at the largest size.
+const MAX_SHORT_CODE_LENGTH = 6;
+
 interface AccessCodeCardProps {
   accessCode: string;
 }
@@ -20,10 +23,10 @@ export default function AccessCodeCard({ accessCode }: AccessCodeCardProps) {
         selectable
         isNumeric
         testID="access-code"
-        variant="hero"
+        variant="title"
         color="onHero"
         aria-label={[...accessCode].join(' ')}
-        style={styles.code}
+        style={accessCode.length <= MAX_SHORT_CODE_LENGTH && styles.shortCode}
       >
         {accessCode}
       </AppText>
@@ -35,5 +38,5 @@ export default function AccessCodeCard({ accessCode }: AccessCodeCardProps) {
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: 48, lineHeight: 60, letterSpacing: 6 },
+  shortCode: { fontSize: 48, lineHeight: 60, letterSpacing: 6 },
 });

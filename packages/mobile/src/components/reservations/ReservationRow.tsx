@@ -1,11 +1,13 @@
-// A reservation in a list. While it can be cancelled, a swipe asks and cancels it.
+// A reservation in a list. A swipe cancels an upcoming one, or deletes a past one.
 
 import { useNavigation } from '@react-navigation/native';
+import { isReservationUpcoming } from '@voiela/shared';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { formatPeriod } from '../../helpers/reservationDisplay';
 import { useCancelReservation } from '../../hooks/useCancelReservation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHideReservation } from '../../hooks/useReservations';
 import type { ReservationEntry } from '../../stores/reservationsStore';
 import Banner from '../Banner';
 import ListRow from '../ListRow';
@@ -24,6 +26,7 @@ export default function ReservationRow({ entry }: ReservationRowProps) {
   const { canCancel, isCancelling, errorMessage, requestCancellation } =
     useCancelReservation(entry);
   const { reservation } = entry;
+  const hideReservation = useHideReservation(reservation.id);
 
   const row = (
     <ListRow
@@ -42,6 +45,13 @@ export default function ReservationRow({ entry }: ReservationRowProps) {
       )}
     </ListRow>
   );
+  if (!isReservationUpcoming(reservation)) {
+    return (
+      <SwipeRow actionLabel={t('common.delete')} onAction={hideReservation}>
+        {row}
+      </SwipeRow>
+    );
+  }
   return (
     <>
       {canCancel ? (

@@ -1,12 +1,16 @@
 // One reservation with its screen frame: the access code, the terms and the actions.
 
+import { useNavigation } from '@react-navigation/native';
 import { isReservationUpcoming } from '@voiela/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openNavigation } from '../../helpers/openNavigation';
 import { useCancelReservation } from '../../hooks/useCancelReservation';
-import { useReservationSync } from '../../hooks/useReservations';
+import {
+  useHideReservation,
+  useReservationSync,
+} from '../../hooks/useReservations';
 import type { ReservationEntry } from '../../stores/reservationsStore';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
@@ -26,12 +30,19 @@ interface ReservationViewProps {
 
 export default function ReservationView({ entry }: ReservationViewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hideReservation = useHideReservation(entry.reservation.id);
   const { refetch } = useReservationSync();
   const cancellation = useCancelReservation(entry);
   const { reservation } = entry;
   const { placeId, place, accessCode } = reservation;
   const isUpcoming = isReservationUpcoming(reservation);
   const destination = { label: place.name, lat: place.lat, lng: place.lng };
+
+  function hideAndGoBack(): void {
+    hideReservation();
+    navigation.goBack();
+  }
 
   const footer = (
     <>
@@ -74,6 +85,13 @@ export default function ReservationView({ entry }: ReservationViewProps) {
           label={t('reservations.cancel')}
           isLoading={cancellation.isCancelling}
           onPress={cancellation.requestCancellation}
+        />
+      )}
+      {!isUpcoming && (
+        <Button
+          variant="destructive"
+          label={t('reservations.hide')}
+          onPress={hideAndGoBack}
         />
       )}
     </Screen>

@@ -56,6 +56,10 @@ export const reservations = {
   cancelled: 'Reservation cancelled.',
   cancelUnconfirmed:
     'The cancellation could not be confirmed. Check your network, then try again.',
+  hide: 'Delete from the list',
+  hidden: 'Reservation deleted from the list.',
+  restore: 'Undo',
+  heightLimit: 'Height limit: {{height}}',
   reserveAgain: 'Reserve again',
   missingTitle: 'Reservation not found',
   missingMessage: 'Your reservations are in the Trips tab.',

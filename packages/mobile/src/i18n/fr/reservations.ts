@@ -56,6 +56,10 @@ export const reservations = {
   cancelled: 'Réservation annulée.',
   cancelUnconfirmed:
     'L’annulation n’a pas pu être confirmée. Vérifiez votre réseau, puis réessayez.',
+  hide: 'Supprimer de la liste',
+  hidden: 'Réservation supprimée de la liste.',
+  restore: 'Rétablir',
+  heightLimit: 'Hauteur maximale : {{height}}',
   reserveAgain: 'Réserver à nouveau',
   missingTitle: 'Réservation introuvable',
   missingMessage: 'Retrouvez vos réservations dans l’onglet Trajets.',

@@ -17,6 +17,8 @@ import PeriodFields from '../../components/reservations/PeriodFields';
 import QuoteCard from '../../components/reservations/QuoteCard';
 import SignInBanner from '../../components/reservations/SignInBanner';
 import Screen from '../../components/Screen';
+import { formatHeight } from '../../helpers/placeFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useReservationBooking } from '../../hooks/useReservationBooking';
 import { useReservationForm } from '../../hooks/useReservationForm';
 
@@ -30,6 +32,7 @@ export default function ReserveParkingScreen({
 }: ReserveParkingScreenProps) {
   const { placeId, place } = route.params;
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const navigation = useNavigation();
   const booking = useReservationBooking(placeId);
   const form = useReservationForm(booking);
@@ -48,6 +51,13 @@ export default function ReserveParkingScreen({
       <View>
         <AppText variant="strong">{place.name}</AppText>
         <AppText color="secondary">{place.address}</AppText>
+        {place.maxHeightCm !== null && (
+          <AppText color="secondary">
+            {t('reservations.heightLimit', {
+              height: formatHeight(place.maxHeightCm, language),
+            })}
+          </AppText>
+        )}
       </View>
       <PeriodFields booking={booking} />
       {!!overlappingReservationId && (
