@@ -17,10 +17,11 @@ import { buildTollSections } from './tolls/buildTollSections';
 import { loadTariffTable } from './tolls/loadTariffTable';
 
 const LORRY_CLASSES: VehicleClass[] = [3, 4];
+/** Valhalla shares Node's four pool threads with password hashing and file I/O. */
+const MAX_RUNNING_PLANS = 1;
 const MAX_QUEUED_PLANS = 200;
 
-// Valhalla shares Node's four pool threads with password hashing and file I/O.
-const limitConcurrency = pLimit(1);
+const limitConcurrency = pLimit(MAX_RUNNING_PLANS);
 
 async function computePlan(
   context: ServerContext,
@@ -28,7 +29,7 @@ async function computePlan(
 ): Promise<TripPlan> {
   const { origin, destination, avoidTolls } = request;
   const vehicle = request.vehicle ?? ESTIMATE_VEHICLE;
-  const { config, db, getCurrentTime } = context;
+  const { config, pool, getCurrentTime } = context;
   const today = toParisDate(getCurrentTime());
 
   const network = await getRoadNetwork(requireSetting(config, 'ROADS_DIR'));
@@ -38,7 +39,7 @@ async function computePlan(
     findUnitPrice(context, request, vehicle.fuel),
   ]);
   const nodeIds = route.nodes.flatMap(({ booth }) => booth?.nodeId ?? []);
-  const tariffs = await loadTariffTable(db, nodeIds, today);
+  const tariffs = await loadTariffTable(pool, nodeIds, today);
 
   return priceTrip(
     {
