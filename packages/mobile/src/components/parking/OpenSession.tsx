@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isStayRunning } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { getParkingPhase } from '../../helpers/parkingDisplay';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useParkingExit } from '../../hooks/useParkingExit';
 import { useSessionPolling } from '../../hooks/useParkingSync';
@@ -20,15 +21,21 @@ import StayMeterCard from './StayMeterCard';
 
 interface OpenSessionProps {
   tracked: TrackedSession;
+  /** Exit has just replaced Enter, under a finger that may tap again. */
+  isAfterEntry?: boolean;
 }
 
-export default function OpenSession({ tracked }: OpenSessionProps) {
+export default function OpenSession({
+  tracked,
+  isAfterEntry = false,
+}: OpenSessionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session, queuedExit } = tracked;
   const exit = useParkingExit(session);
   const isSignedIn = useSessionStatus() === 'signed_in';
   const isConnected = useIsOnline() && isSignedIn;
+  const isExitGuarded = useDoubleTapGuard(isAfterEntry);
   useSessionPolling();
 
   const phase =
@@ -55,6 +62,7 @@ export default function OpenSession({ tracked }: OpenSessionProps) {
         <Button
           label={t(isOpening ? 'parking.opening' : 'parking.exit')}
           isLoading={isOpening || exit.isConfirming}
+          isDisabled={isExitGuarded}
           onPress={exit.pressExit}
         />
       )}

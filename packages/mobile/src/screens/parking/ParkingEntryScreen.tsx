@@ -30,7 +30,9 @@ export default function ParkingEntryScreen({ route }: ParkingEntryScreenProps) {
   const sessionId = entry.enteredSessionId;
   useEffect(() => {
     if (!sessionId) return;
-    navigation.dispatch(StackActions.replace('ParkingSession', { sessionId }));
+    navigation.dispatch(
+      StackActions.replace('ParkingSession', { sessionId, isAfterEntry: true })
+    );
   }, [navigation, sessionId]);
 
   return (

@@ -9,7 +9,10 @@ import StaySummary from '../../components/parking/StaySummary';
 import Screen from '../../components/Screen';
 import { useTrackedSession } from '../../hooks/useParkingSessions';
 
-type ParkingSessionScreenProps = StaticScreenProps<{ sessionId: string }>;
+type ParkingSessionScreenProps = StaticScreenProps<{
+  sessionId: string;
+  isAfterEntry?: boolean;
+}>;
 
 export default function ParkingSessionScreen({
   route,
@@ -31,6 +34,6 @@ export default function ParkingSessionScreen({
   return tracked.session.state === 'closed' ? (
     <StaySummary session={tracked.session} />
   ) : (
-    <OpenSession tracked={tracked} />
+    <OpenSession tracked={tracked} isAfterEntry={route.params.isAfterEntry} />
   );
 }
