@@ -112,13 +112,37 @@ describe('an exit pressed after the car left, with the record unavailable', () =
     expect(await driver.listCharges()).toEqual([{ id, amountCents: 200 }]);
   });
 
-  test('does not change an issued invoice', async () => {
+  // Months are billed in order, so the next two tests use consecutive ones.
+  test('is billed with the month of the recorded exit', async () => {
+    server.setTime('2026-03-31T21:00:00+02:00');
+    await pressLateExit();
+    await settleAfter(HOUR_MS);
+    await server.runOps('bill', '--month', '2026-03');
+    const { body } = await driver.api.get('/consumption?month=2026-03');
+    expect(body.parkingSessions).toMatchObject([{ billingStatus: 'invoiced' }]);
+  });
+
+  test('is credited and replaced if it is already invoiced', async () => {
     server.setTime('2026-04-30T08:00:00Z');
     const { id } = await pressLateExit();
     advanceTime(DAY_MS);
     await server.runOps('bill', '--month', '2026-04');
     await settleAfter(HOUR_MS);
-    expect(await driver.listCharges()).toEqual([{ id, amountCents: 2400 }]);
+    const { body } = await driver.api.get('/consumption?month=2026-04');
+    expect(body).toMatchObject({
+      parkingSessions: [
+        { id, amountCents: 2400, billingStatus: 'credited' },
+        { id: `${id}-R`, amountCents: 200, billingStatus: 'pending' },
+      ],
+      totalCents: 200,
+    });
+  });
+
+  test('is not billed again after the operator has cancelled it', async () => {
+    await server.runOps('credit', (await pressLateExit()).id);
+    await settleAfter(HOUR_MS);
+    const { body } = await driver.api.get('/consumption?month=2026-06');
+    expect(body.totalCents).toBe(0);
   });
 });
 

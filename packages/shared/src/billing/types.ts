@@ -36,7 +36,7 @@ export interface TollPassage extends ChargeBase {
   vehicleClass: VehicleClass;
 }
 
-/** A closed parking session. `id` is the session's id. */
+/** A closed parking session. `id` is the session's id, plus "-R" for a rebilling. */
 export interface ParkingCharge extends ChargeBase {
   kind: 'parking';
   carParkId: string;

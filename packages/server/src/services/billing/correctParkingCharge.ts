@@ -1,30 +1,64 @@
+import { isChargePayable, toParisDate } from '@voiela/shared';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import {
+  buildBillingMonthSql,
   getFirstOpenMonth,
   tryAcquireSharedBillingLock,
 } from './billingMonths';
-import type { ClosedStay } from './recordParkingCharge';
+import { getCharge } from './charges';
+import { issueCreditNote, lockCreditNotes } from './creditNotes';
+import { recordParkingCharge, type ClosedStay } from './recordParkingCharge';
 
-/**
- * Replaces the times and amount of a charge that is on no invoice. Returns false
- * if it is on one, and during a billing run. `trx` must be a transaction.
- */
-export async function correctParkingCharge(
+const REPLACEMENT_ID_SUFFIX = '-R';
+const CREDIT_NOTE_REASON =
+  'Durée rectifiée par le parking. Ce stationnement est refacturé à son prix exact.';
+
+async function updatePendingCharge(
   trx: Database,
-  sessionId: string,
-  stay: Pick<ClosedStay, 'startedAt' | 'endedAt' | 'amountCents'>
-): Promise<boolean> {
-  if (!(await tryAcquireSharedBillingLock(trx))) return false;
-  const { numUpdatedRows } = await trx
+  stay: ClosedStay
+): Promise<void> {
+  await trx
     .updateTable('charges')
     .set({
       startedAt: stay.startedAt,
       occurredAt: stay.endedAt,
       amountCents: stay.amountCents,
+      billingMonth: buildBillingMonthSql(
+        sql`${stay.endedAt}::timestamptz`,
+        await getFirstOpenMonth(trx)
+      ),
     })
-    .where('id', '=', sessionId)
+    .where('id', '=', stay.sessionId)
     .where('kind', '=', 'parking')
-    .where('billingMonth', '>=', await getFirstOpenMonth(trx))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
+    .execute();
+}
+
+/**
+ * Gives a stay's charge the times and amount of `stay`. An invoiced charge cannot
+ * change, so an overcharge is credited and replaced. Returns false, and changes
+ * nothing, during a billing run. `trx` must be a transaction.
+ */
+export async function correctParkingCharge(
+  trx: Database,
+  userId: string,
+  stay: ClosedStay,
+  now: Date
+): Promise<boolean> {
+  if (!(await tryAcquireSharedBillingLock(trx))) return false;
+  await lockCreditNotes(trx);
+  const charge = await getCharge(trx, userId, stay.sessionId);
+  if (!isChargePayable(charge)) return true;
+
+  if (!charge.invoice) {
+    await updatePendingCharge(trx, stay);
+  } else if (stay.amountCents < charge.amountCents) {
+    await issueCreditNote(trx, charge, {
+      invoiceId: charge.invoice.id,
+      issuedAt: toParisDate(now),
+      reason: CREDIT_NOTE_REASON,
+    });
+    await recordParkingCharge(trx, stay, charge.id + REPLACEMENT_ID_SUFFIX);
+  }
+  return true;
 }

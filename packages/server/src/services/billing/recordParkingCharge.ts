@@ -18,13 +18,14 @@ export interface ClosedStay {
 }
 
 /**
- * Adds a stay to its holder's bill, once per `sessionId`. `trx` must be a
+ * Adds a stay to its holder's bill, once per `chargeId`. `trx` must be a
  * transaction. An exit never waits for a billing run: during one, the stay is
  * billed with the current month, which no run can be closing.
  */
 export async function recordParkingCharge(
   trx: Database,
-  stay: ClosedStay
+  stay: ClosedStay,
+  chargeId = stay.sessionId
 ): Promise<void> {
   const firstOpenMonth = (await tryAcquireSharedBillingLock(trx))
     ? await getFirstOpenMonth(trx)
@@ -32,7 +33,7 @@ export async function recordParkingCharge(
   await trx
     .insertInto('charges')
     .values({
-      id: stay.sessionId,
+      id: chargeId,
       kind: 'parking',
       tagId: stay.tagId,
       carParkId: stay.carParkId,

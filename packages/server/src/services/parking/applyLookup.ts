@@ -12,6 +12,7 @@ import {
   isFinal,
   priceStay,
   setNextCheck,
+  toClosedStay,
 } from './transitions';
 
 // Well under the job's period, so that its next run includes the session.
@@ -38,12 +39,17 @@ function computeNextCheck(
 async function confirmClosedStay(
   trx: Database,
   session: SessionRow,
-  lookup: StayLookup
+  lookup: StayLookup,
+  now: Date
 ): Promise<void> {
   if (typeof lookup === 'string' || lookup.exitedAt === null) return;
   const pricedStay = priceStay(session, lookup.enteredAt, lookup.exitedAt);
-  if (pricedStay.amountCents < (session.amountCents ?? 0)) {
-    if (!(await correctParkingCharge(trx, session.id, pricedStay))) return;
+  const overchargeCents = (session.amountCents ?? 0) - pricedStay.amountCents;
+  const hasEarlierExit =
+    session.endedAt !== null && pricedStay.endedAt < session.endedAt;
+  if (overchargeCents > 0 || (overchargeCents === 0 && hasEarlierExit)) {
+    const stay = toClosedStay(session, pricedStay);
+    if (!(await correctParkingCharge(trx, session.userId, stay, now))) return;
     await changeState(trx, session, { ...pricedStay, state: 'closed' });
   }
   await setNextCheck(trx, session, null);
@@ -79,8 +85,11 @@ export async function applyLookup(
   lookupTime: Date
 ): Promise<void> {
   if (isFinal(session)) return;
-  if (session.state === 'closed') await confirmClosedStay(trx, session, lookup);
-  else await reconcileOpenSession(trx, session, lookup, lookupTime);
+  if (session.state === 'closed') {
+    await confirmClosedStay(trx, session, lookup, lookupTime);
+  } else {
+    await reconcileOpenSession(trx, session, lookup, lookupTime);
+  }
 
   const updatedSession = await getSessionRow(trx, session);
   if (isFinal(updatedSession)) return;

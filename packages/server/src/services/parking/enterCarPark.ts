@@ -102,11 +102,13 @@ export async function enterCarPark(
   const existingSession = await findSessionRow(db, id);
   if (existingSession) return answerRepeat(context, userId, existingSession);
 
-  const snapshots = await authorizeEntry(db, userId, request);
+  await getTag(db, userId, tagId);
   await settleTagSessions(context, tagId);
 
   const commandId = randomUUID();
   const session = await runWithTagLock(db, tagId, async trx => {
+    // Under the lock, because the tag or account may have changed during the lookup.
+    const snapshots = await authorizeEntry(trx, userId, request);
     const insertedRow = await trx
       .insertInto('parkingSessions')
       .values({

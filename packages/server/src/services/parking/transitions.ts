@@ -5,10 +5,14 @@ import {
   computeStayPriceCents,
   type BarrierFailureReason,
 } from '@voiela/shared';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
+import { acquireLock } from '../../db/acquireLock';
 import type { Database } from '../../db/database';
 import type { ParkingTables } from '../../db/tables/parking';
-import { recordParkingCharge } from '../billing/recordParkingCharge';
+import {
+  recordParkingCharge,
+  type ClosedStay,
+} from '../billing/recordParkingCharge';
 import type { Stay } from './gatewayClient';
 import { selectSessions, type SessionRow } from './sessions';
 
@@ -17,17 +21,20 @@ type StateChange = Updateable<ParkingTables['parkingSessions']> &
 
 /**
  * Serializes the changes to one tag's sessions. The lock is advisory, so that an
- * import that holds the tag's row delays no exit. `operation` must not call the
- * gateway.
+ * import that holds the tag's row delays no exit.
  */
+export function lockTagSessions(trx: Database, tagId: string): Promise<void> {
+  return acquireLock(trx, `parking:${tagId}`);
+}
+
+/** `operation` must not call the gateway. */
 export function runWithTagLock<Result>(
   db: Database,
   tagId: string,
   operation: (trx: Database) => Promise<Result>
 ): Promise<Result> {
-  const lockKey = sql`hashtextextended(${`parking:${tagId}`}, 0)`;
   return db.transaction().execute(async trx => {
-    await sql`select pg_advisory_xact_lock(${lockKey})`.execute(trx);
+    await lockTagSessions(trx, tagId);
     return operation(trx);
   });
 }
@@ -99,6 +106,19 @@ export function priceStay(
   return { startedAt, endedAt, amountCents };
 }
 
+export function toClosedStay(
+  session: SessionRow,
+  pricedStay: ReturnType<typeof priceStay>
+): ClosedStay {
+  return {
+    ...pricedStay,
+    sessionId: session.id,
+    tagId: session.tagId,
+    carParkId: session.carParkId,
+    carParkName: session.carPark.name,
+  };
+}
+
 /** Closes the session and adds its charge to the bill. */
 export async function closeSession(
   trx: Database,
@@ -107,13 +127,7 @@ export async function closeSession(
   exitedAt: Date
 ): Promise<SessionRow> {
   const pricedStay = priceStay(session, startedAt, exitedAt);
-  await recordParkingCharge(trx, {
-    ...pricedStay,
-    sessionId: session.id,
-    tagId: session.tagId,
-    carParkId: session.carParkId,
-    carParkName: session.carPark.name,
-  });
+  await recordParkingCharge(trx, toClosedStay(session, pricedStay));
   return changeState(trx, session, {
     ...pricedStay,
     state: 'closed',

@@ -1,0 +1,46 @@
+import {
+  buildCreditNoteLink,
+  type Charge,
+  type DocumentLink,
+} from '@voiela/shared';
+import { sql } from 'kysely';
+import { acquireLock } from '../../db/acquireLock';
+import type { Database } from '../../db/database';
+import { getSellerSnapshot } from './sellerSnapshot';
+
+interface CreditNoteFields {
+  invoiceId: string;
+  issuedAt: string;
+  reason: string | undefined;
+}
+
+/** Serializes corrections of charges. Take it after the shared billing lock. */
+export function lockCreditNotes(trx: Database): Promise<void> {
+  return acquireLock(trx, 'credit notes');
+}
+
+/** Refunds all of `charge`, which the caller has read under lockCreditNotes. */
+export async function issueCreditNote(
+  trx: Database,
+  charge: Charge,
+  fields: CreditNoteFields
+): Promise<DocumentLink> {
+  const { id, sequenceNumber } = await trx
+    .insertInto('creditNotes')
+    .values({
+      ...fields,
+      sequenceNumber: sql`(select coalesce(max(sequence_number), 0) + 1 from credit_notes)`,
+      chargeId: charge.id,
+      chargeKind: charge.kind,
+      totalCents: charge.amountCents,
+      seller: await getSellerSnapshot(trx),
+    })
+    .returning(['id', 'sequenceNumber'])
+    .executeTakeFirstOrThrow();
+  await trx
+    .updateTable('invoices')
+    .set({ creditedCents: sql`credited_cents + ${charge.amountCents}` })
+    .where('id', '=', fields.invoiceId)
+    .execute();
+  return buildCreditNoteLink(id, sequenceNumber);
+}
