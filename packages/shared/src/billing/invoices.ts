@@ -4,7 +4,7 @@ import type { DocumentLink, InvoiceStatus } from './types';
 export const INVOICE_NUMBER_PREFIX = 'FA-';
 export const PAYMENT_TERM_DAYS = 30;
 
-const CREDIT_NOTE_NUMBER_PREFIX = 'AV-';
+export const CREDIT_NOTE_NUMBER_PREFIX = 'AV-';
 const NUMBER_DIGIT_COUNT = 7;
 
 function formatNumber(prefix: string, sequenceNumber: number): string {

@@ -1,5 +1,4 @@
 import { formatCents } from '@voiela/shared';
-import { InvalidArgumentError } from 'commander';
 import { billMonth } from '../../services/billing/billMonth';
 import { creditCharge } from '../../services/billing/creditCharge';
 import {
@@ -7,10 +6,10 @@ import {
   resolveHeldPassages,
 } from '../../services/billing/heldPassages';
 import { importPassages } from '../../services/billing/importPassages';
+import { parseInvoiceNumber } from '../../services/billing/parseDocumentNumber';
 import { PASSAGE_COLUMNS } from '../../services/billing/parsePassageRow';
 import {
   importPayments,
-  parseInvoiceNumber,
   PAYMENT_COLUMNS,
   recordPayment,
 } from '../../services/billing/recordPayments';
@@ -18,24 +17,12 @@ import type { ValueParser } from '../../services/imports/csvRow';
 import { parseDate } from '../../services/imports/parseDates';
 import { parseEuroCents, parseText } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
+import { toArgumentParser } from '../toArgumentParser';
 
 interface PayOptions {
   amount?: number;
   date?: string;
   reference?: string;
-}
-
-/** Adapts a field parser, so that commander names the invalid argument. */
-function toArgumentParser<Value>(
-  parser: ValueParser<Value>
-): ValueParser<Value> {
-  return text => {
-    try {
-      return parser(text);
-    } catch (error) {
-      throw new InvalidArgumentError(`It ${(error as Error).message}.`);
-    }
-  };
 }
 
 function registerPaymentCommands(cli: Cli): void {

@@ -3,6 +3,7 @@ import { registerAccountsCommands } from './accounts';
 import { registerAuditCommand } from './audit';
 import { registerBillingCommands } from './billing';
 import { registerGeocodingCommands } from './geocoding';
+import { registerInvoiceCommands } from './invoices';
 import { registerParkingCommands } from './parking';
 import { registerPlacesCommands } from './places';
 import { registerReservationsCommands } from './reservations';
@@ -16,6 +17,7 @@ export const COMMAND_REGISTRARS: ((cli: Cli) => void)[] = [
   registerTagCommands,
   registerSubscriptionCommands,
   registerBillingCommands,
+  registerInvoiceCommands,
   registerPlacesCommands,
   registerGeocodingCommands,
   registerTripsCommands,

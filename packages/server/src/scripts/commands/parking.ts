@@ -1,13 +1,17 @@
 import { formatCents, uuidSchema } from '@voiela/shared';
-import { InvalidArgumentError } from 'commander';
-import { InputError, RowError } from '../../services/imports/errors';
+import { InputError } from '../../services/imports/errors';
 import { parseInstant } from '../../services/imports/parseDates';
+import {
+  createSchemaParser,
+  parseTagNumber,
+} from '../../services/imports/parseValues';
 import {
   listStays,
   settleStayManually,
 } from '../../services/parking/manualSettlement';
 import type { SessionRow } from '../../services/parking/sessions';
 import type { Cli } from '../cli';
+import { toArgumentParser } from '../toArgumentParser';
 
 interface SettleOptions {
   enteredAt?: Date;
@@ -15,19 +19,8 @@ interface SettleOptions {
   free?: boolean;
 }
 
-function parseTimeOption(text: string): Date {
-  try {
-    return parseInstant(text);
-  } catch (error) {
-    if (!(error instanceof RowError)) throw error;
-    throw new InvalidArgumentError(`It ${error.message}.`);
-  }
-}
-
-function parseStayId(text: string): string {
-  if (uuidSchema.isValidSync(text)) return text;
-  throw new InvalidArgumentError('It is not a UUID.');
-}
+const parseTimeOption = toArgumentParser(parseInstant);
+const parseStayId = toArgumentParser(createSchemaParser(uuidSchema, 'a UUID'));
 
 function formatStay(session: SessionRow): string {
   const { state, failedStep, failureReason, amountCents } = session;
@@ -50,7 +43,11 @@ export function registerParkingCommands(cli: Cli): void {
   group
     .command('list')
     .description('List open stays and recently failed entries, oldest first')
-    .option('--tag <number>', "list all of this tag's stays instead")
+    .option(
+      '--tag <number>',
+      "list all of this tag's stays instead",
+      toArgumentParser(parseTagNumber)
+    )
     .option('--before <time>', 'only stays started earlier', parseTimeOption)
     .action((options: { tag?: string; before?: Date }) =>
       cli.runQuery(async ({ db }) => {

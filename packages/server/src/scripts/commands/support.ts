@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { dateSchema, getParisDateRange, parseInput } from '@voiela/shared';
 import * as yup from 'yup';
 import { getAttachmentByReference } from '../../services/support/attachments';
@@ -8,6 +6,7 @@ import { listRecentSuggestions } from '../../services/support/suggestions';
 import { listRecentTickets } from '../../services/support/tickets';
 import type { Cli } from '../cli';
 import { escapeTerminalText } from '../escapeTerminalText';
+import { saveOutputFile } from '../saveOutputFile';
 
 const listOptionsSchema = yup.object({
   since: dateSchema.optional(),
@@ -95,10 +94,7 @@ export function registerSupportCommands(cli: Cli): void {
           db,
           reference
         );
-        const outputPath = path.resolve(outputDirectory, filename);
-        await writeFile(outputPath, content, { mode: 0o600 });
-        cli.printLine(outputPath);
-        return { 'bytes written': content.length };
+        return saveOutputFile(cli, outputDirectory, filename, content);
       })
     );
 }

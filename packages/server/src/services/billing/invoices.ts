@@ -8,7 +8,7 @@ import {
   type Invoice,
   type InvoiceList,
 } from '@voiela/shared';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { createPreparedQuery } from '../../db/preparedQuery';
@@ -16,13 +16,32 @@ import { createPreparedQuery } from '../../db/preparedQuery';
 export const BALANCE_CENTS_SQL = sql<number>`
   invoices.total_cents - invoices.paid_cents - invoices.credited_cents`;
 
-const queryInvoices = createPreparedQuery('list_invoices', db =>
-  db
+export function selectInvoices(db: Database) {
+  return db
     .selectFrom('invoices')
     .innerJoin('billingRuns', 'billingRuns.month', 'invoices.periodMonth')
-    .select(['id', 'sequenceNumber', 'periodMonth', 'issuedAt', 'dueAt'])
-    .select(['totalCents', 'creditedCents'])
-    .select(BALANCE_CENTS_SQL.as('balanceCents'))
+    .select(['invoices.id', 'sequenceNumber', 'periodMonth'])
+    .select(['issuedAt', 'dueAt', 'totalCents', 'creditedCents'])
+    .select(BALANCE_CENTS_SQL.as('balanceCents'));
+}
+
+type InvoiceRow = InferResult<ReturnType<typeof selectInvoices>>[number];
+
+export function toInvoice(row: InvoiceRow, today: string): Invoice {
+  return {
+    periodMonth: row.periodMonth,
+    issuedAt: row.issuedAt,
+    dueAt: row.dueAt,
+    totalCents: row.totalCents,
+    vatCents: computeVatCents(row.totalCents),
+    balanceCents: row.balanceCents,
+    status: getInvoiceStatus(row.balanceCents, row.dueAt, today),
+    ...buildInvoiceLink(row.id, row.sequenceNumber),
+  };
+}
+
+const queryInvoices = createPreparedQuery('list_invoices', db =>
+  selectInvoices(db)
     .where('userId', '=', sql<string>`$1`)
     .orderBy('periodMonth', 'desc')
 );
@@ -52,16 +71,7 @@ export async function listInvoices(
 ): Promise<InvoiceList> {
   const rows = await queryInvoices(context, [userId]);
   const today = toParisDate(context.getCurrentTime());
-  const items = rows.map((row): Invoice => ({
-    periodMonth: row.periodMonth,
-    issuedAt: row.issuedAt,
-    dueAt: row.dueAt,
-    totalCents: row.totalCents,
-    vatCents: computeVatCents(row.totalCents),
-    balanceCents: row.balanceCents,
-    status: getInvoiceStatus(row.balanceCents, row.dueAt, today),
-    ...buildInvoiceLink(row.id, row.sequenceNumber),
-  }));
+  const items = rows.map(row => toInvoice(row, today));
   const creditedIds = rows
     .filter(row => row.creditedCents > 0)
     .map(row => row.id);

@@ -1,4 +1,4 @@
-import { INVOICE_NUMBER_PREFIX, toParisDate } from '@voiela/shared';
+import { toParisDate } from '@voiela/shared';
 import type { ServerContext } from '../../context';
 import { runBulkTransaction } from '../../db/bulkTransaction';
 import { InputError, RowError } from '../imports/errors';
@@ -8,6 +8,7 @@ import { readCsv } from '../imports/readCsv';
 import type { Counts, Reporter } from '../imports/reporter';
 import { BALANCE_CENTS_SQL } from './invoices';
 import { mergePayments, type PaymentRow } from './mergePayments';
+import { parseInvoiceNumber } from './parseDocumentNumber';
 
 export const PAYMENT_COLUMNS = [
   'invoice_number',
@@ -16,23 +17,12 @@ export const PAYMENT_COLUMNS = [
 ] as const;
 
 const PAYMENTS_LOCK_NAME = 'payments';
-const INVOICE_NUMBER_PATTERN = new RegExp(
-  `^${INVOICE_NUMBER_PREFIX}(\\d{1,9})$`,
-  'i'
-);
 
 interface Payment {
   sequenceNumber: number;
   paidAt: string;
   amountCents: number;
   reference?: string | null;
-}
-
-/** Returns the invoice's sequence number. */
-export function parseInvoiceNumber(text: string): number {
-  const digits = INVOICE_NUMBER_PATTERN.exec(text)?.[1];
-  if (!digits) throw new RowError('is not an invoice number');
-  return Number(digits);
 }
 
 function buildPaymentRow(
