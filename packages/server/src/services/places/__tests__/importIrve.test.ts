@@ -42,6 +42,30 @@ describe('import ev', () => {
     expect(await searchPlaces('ev')).toHaveLength(2);
   });
 
+  test.each([
+    ['Wattelia/QXJTRB', 'Wattelia · Rue des Forges'],
+    ['Réseau 21/FR*WAT*P21231*A', 'Réseau 21 · Rue des Forges'],
+    ['Z2061', 'Wattelia · Rue des Forges'],
+    ['', 'Wattelia · Rue des Forges'],
+    ['Mairie/Médiathèque', 'Mairie/Médiathèque'],
+    ['CHALON S/SAONE', 'CHALON S/SAONE'],
+    ['Parking P12', 'Parking P12'],
+  ])('names the station "%s" "%s"', async (stationName, expectedName) => {
+    await importPoints({
+      nom_station: stationName,
+      nom_enseigne: 'Wattelia',
+      adresse_station: '7A Rue des Forges, Dijon 21000 France',
+    });
+
+    expect((await getOnlyPlace('ev')).name).toBe(expectedName);
+  });
+
+  test('keeps a point whose update date has a mistyped year', async () => {
+    await importPoints({ date_maj: '0023-06-12' });
+
+    expect(await searchPlaces('ev')).toHaveLength(1);
+  });
+
   test('keeps the power of each connector type', async () => {
     await importPoints(
       {},

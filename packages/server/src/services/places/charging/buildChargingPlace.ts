@@ -1,6 +1,7 @@
 import { CONNECTORS, type ConnectorGroup } from '@voiela/shared';
 import { buildNameKey } from '../parsing/text';
 import type { PlaceInput } from '../pipeline/placeInput';
+import { buildSiteName } from './buildSiteName';
 import type { ChargePoint } from './chargePoint';
 import type { Spot } from './groupIntoSpots';
 import { summarizePrice } from './summarizePrice';
@@ -38,12 +39,13 @@ export function buildChargingPlace(
     (points.find(point => point[key]) ?? anchor)[key];
   const connectorGroups = buildConnectorGroups(points);
   const brand = findFirstValue('brand');
+  const address = findFirstValue('address');
   return {
     kind: 'ev',
     source: anchor.source,
     sourceRef: `${anchor.networkKey}@${anchor.lat},${anchor.lng}`,
-    name: findFirstValue('siteName') || brand || 'Station de recharge',
-    address: findFirstValue('address'),
+    name: buildSiteName(findFirstValue('siteName'), brand, address),
+    address,
     lat: anchor.lat,
     lng: anchor.lng,
     chargePointIds: points.flatMap(point => point.id ?? []),

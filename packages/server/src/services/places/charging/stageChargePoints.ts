@@ -4,6 +4,7 @@
 import { sql } from 'kysely';
 import type { CopyRow } from '../../../db/bulkTransaction';
 import type { Database } from '../../../db/database';
+import { readBatches } from '../../../db/readBatches';
 import type { Counts, Reporter } from '../../imports/reporter';
 import { groupIntoBatches } from '../pipeline/groupIntoBatches';
 import type { PlaceStaging } from '../pipeline/importPlaces';
@@ -43,19 +44,14 @@ async function* readSortedPoints(db: Database): AsyncGenerator<ChargePoint> {
         group by source, unique_key having count(*) > 1
       )
       group by source, unique_key
-    ));
-    declare sorted_points no scroll cursor for
-      select point::json from staged_points as staged
-      order by source, network_key, lat, lng, unique_key, staged.point`.execute(
-    db
-  );
-  for (;;) {
-    const { rows } = await sql<{ point: ChargePoint }>`
-      fetch 1000 from sorted_points`.execute(db.withoutPlugins());
-    if (rows.length === 0) break;
+    ))`.execute(db);
+
+  const sortedPoints = sql<{ point: ChargePoint }>`
+    select point::json from staged_points as staged
+    order by source, network_key, lat, lng, unique_key, staged.point`;
+  for await (const rows of readBatches(db, sortedPoints)) {
     for (const row of rows) yield row.point;
   }
-  await sql`close sorted_points`.execute(db);
 }
 
 /** Leaves each point's JSON in the temporary table `staged_points`. */

@@ -47,6 +47,7 @@ export const OPTIONAL_COLUMNS = [
 const MAX_DOMESTIC_POWER_KW = 3.7;
 const MAX_AC_POWER_KW = 43;
 const MAX_PRICE_TEXT_LENGTH = 500;
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const PRICE_PLACEHOLDER_PATTERN =
   /^(payante?|inconnue?|non (communiqu|renseign|concern)\S*|n\/?[ac]|null|true|false|oui|non|[-0.,/ €]+)$/i;
 
@@ -91,7 +92,11 @@ function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
 
 /** The consolidated file's last_modified orders rows of one date_maj. */
 function parseRevision(row: IrveRow): string {
-  const date = row.parseOptional('date_maj', parseDate) ?? '';
+  // The date only orders repeated points, so a year such as 0023 rejects no row.
+  const date =
+    row.parseOptional('date_maj', text =>
+      ISO_DATE_PATTERN.test(text) ? text : parseDate(text)
+    ) ?? '';
   return `${date} ${row.getText('last_modified')}`;
 }
 
