@@ -1,4 +1,3 @@
-import { runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
 import type { ServerContext } from '../context';
 import { MIGRATIONS } from './migrations';
@@ -8,6 +7,7 @@ export async function migrateDatabase({
   db,
   pool,
 }: ServerContext): Promise<number> {
+  const { runMigrations } = await import('graphile-worker');
   await runMigrations({ pgPool: pool });
   const migrator = new Migrator({
     db: db.withoutPlugins(),

@@ -23,7 +23,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       car_park_name text,
       started_at timestamptz,
       primary key (id, kind),
-      check ((billing_month is null) = (status in ('held', 'cancelled')))
+      check ((billing_month is null) = (status in ('held', 'cancelled'))),
+      check (case kind
+        when 'toll' then num_nulls(entry_station, exit_station, vehicle_class) = 0
+        else num_nulls(car_park_id, car_park_name, started_at) = 0
+      end)
     );
     create index on charges (tag_id, occurred_at);
     create index on charges using brin (billing_month) with (autosummarize = on);
@@ -43,8 +47,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       period_month text collate "C" not null references billing_runs,
       total_cents bigint not null check (total_cents > 0),
       -- The only columns that change: the sums of payments and credit notes.
-      paid_cents bigint not null default 0,
-      credited_cents bigint not null default 0,
+      paid_cents bigint not null default 0
+        check (paid_cents between 0 and total_cents),
+      credited_cents bigint not null default 0
+        check (credited_cents between 0 and total_cents),
       buyer jsonb not null,
       unique (user_id, period_month)
     );

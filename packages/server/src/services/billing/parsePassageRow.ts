@@ -1,6 +1,6 @@
 // Validates one row of the passage file.
 
-import { formatCents } from '@voiela/shared';
+import { DAY_MS, formatCents } from '@voiela/shared';
 import type { CopyRow } from '../../db/bulkTransaction';
 import type { CsvRow } from '../imports/csvRow';
 import { RowError } from '../imports/errors';
@@ -25,6 +25,8 @@ export const PASSAGE_COLUMNS = [
 
 const MAX_PASSAGE_CENTS = 100_000;
 const MIN_PASSAGE_YEAR = 2000;
+// A booth's clock or time zone may be ahead of the server's.
+const MAX_CLOCK_SKEW_MS = DAY_MS;
 
 /** Keeps the letter case, since the API returns the operator's own id. */
 function parsePassageId(text: string): string {
@@ -52,8 +54,8 @@ function parseAmountCents(text: string): number {
 
 function parsePassageTime(text: string, currentTime: Date): Date {
   const time = parseInstant(text);
-  if (time.getTime() > currentTime.getTime()) {
-    throw new RowError('is in the future');
+  if (time.getTime() > currentTime.getTime() + MAX_CLOCK_SKEW_MS) {
+    throw new RowError('is over 24 hours in the future');
   }
   if (time.getUTCFullYear() < MIN_PASSAGE_YEAR) {
     throw new RowError(`is before the year ${MIN_PASSAGE_YEAR}`);

@@ -7,6 +7,7 @@ import { RowError } from './errors';
 
 const MAX_EURO_DIGITS = 7;
 const PLAIN_AMOUNT_PATTERN = /^(-?)(\d*)(?:[.,](\d{1,2})|[.,](\d{2})0{2,})?$/;
+const SCIENTIFIC_AMOUNT_PATTERN = /^-?\d(?:[.,](\d+))?E([+-]\d\d)$/i;
 const PLACEHOLDER_PATTERN = /^(N\/A|NAN|NULL|NONE|UNDEFINED)$/;
 const GROUPED_AMOUNT_PATTERNS = [
   /^-?\d{1,3}(,\d{3})+\.\d{1,2}$/,
@@ -62,9 +63,24 @@ export function parseDecimal(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
+/** A spreadsheet shows 12.35 as "1.24E+01", so the digits must reach the cents. */
+function expandScientificAmount(amount: string): string {
+  const [, fraction = '', exponent] =
+    SCIENTIFIC_AMOUNT_PATTERN.exec(amount) ?? [];
+  if (!exponent) return amount;
+  if (fraction.length - Number(exponent) < 2) {
+    throw new RowError(
+      'is in scientific notation, which has dropped its cents; write two decimals'
+    );
+  }
+  return String(parseDecimal(amount));
+}
+
 /** Reads "4.30", "4,3", "1 234,50 €" or "1,234.50" as exact, signed cents. */
 export function parseEuroCents(text: string): number {
-  let amount = text.replace(/\s|€|EUR|^\+/gi, '').replace('−', '-');
+  let amount = expandScientificAmount(
+    text.replace(/\s|€|EUR|^\+/gi, '').replace('−', '-')
+  );
   if (GROUPED_AMOUNT_PATTERNS.some(pattern => pattern.test(amount))) {
     amount = amount.replace(/[.,](?=\d{3})/g, '');
   }

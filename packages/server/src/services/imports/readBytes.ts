@@ -7,9 +7,7 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import axios from 'axios';
-import { fileTypeFromFile } from 'file-type';
-import yauzl from 'yauzl';
+import type { Entry } from 'yauzl';
 import { InputError } from './errors';
 
 const MAX_INPUT_BYTES = 16 * 1024 ** 3;
@@ -20,9 +18,10 @@ const DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
 const IGNORED_ZIP_ENTRY_PATTERN = /\/$|^__MACOSX\/|(^|\/)\./;
 
 async function* readZipEntry(filePath: string): AsyncGenerator<Buffer> {
+  const { default: yauzl } = await import('yauzl');
   const archive = await yauzl.openPromise(filePath, { autoClose: false });
   try {
-    let dataEntry: yauzl.Entry | undefined;
+    let dataEntry: Entry | undefined;
     for await (const entry of archive.eachEntry()) {
       if (IGNORED_ZIP_ENTRY_PATTERN.test(entry.fileName)) continue;
       if (dataEntry)
@@ -39,6 +38,7 @@ async function* readZipEntry(filePath: string): AsyncGenerator<Buffer> {
 }
 
 async function openFile(filePath: string): Promise<AsyncIterable<Buffer>> {
+  const { fileTypeFromFile } = await import('file-type');
   const extension = (await fileTypeFromFile(filePath))?.ext;
   if (extension === 'zip') return readZipEntry(filePath);
   if (extension === 'xlsx' || extension === 'ods' || extension === 'cfb') {
@@ -74,6 +74,7 @@ async function* readFileBytes(filePath: string): AsyncGenerator<Buffer> {
 
 // A zip's index is at its end, so a download is written to disk first.
 async function* readUrlBytes(url: string): AsyncGenerator<Buffer> {
+  const { default: axios } = await import('axios');
   const directory = await mkdtemp(path.join(tmpdir(), 'voiela-download-'));
   try {
     const filePath = path.join(directory, 'download');

@@ -34,6 +34,11 @@ test('reads a French spreadsheet in Paris time', async () => {
   ]);
 });
 
+test('accepts a passage from a booth whose clock is ahead', async () => {
+  await account.addPassage({ occurred_at: '2025-08-05T12:00:00Z' });
+  expect((await account.getJson('/consumption')).totalCents).toBe(1000);
+});
+
 test('a repeated import adds nothing', async () => {
   const row = account.buildRow();
   await account.importRows(row, row);
@@ -46,7 +51,7 @@ test.each([
   ['tag_number', '999', 'is unknown'],
   ['amount_eur', '-1.00', 'is negative'],
   ['amount_eur', '1000.01', 'is above'],
-  ['occurred_at', '2025-08-05T10:00:01Z', 'is in the future'],
+  ['occurred_at', '2025-08-06T10:00:01Z', 'is over 24 hours in the future'],
   ['occurred_at', '1970-01-01T00:00:00Z', 'is before the year 2000'],
   ['occurred_at', '2025-02-30T10:00:00Z', 'is not an existing date'],
   ['passage_id', 'P 1', 'contains a space'],

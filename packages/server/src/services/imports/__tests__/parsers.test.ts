@@ -27,16 +27,24 @@ describe('parseEuroCents', () => {
     ['4', 400],
     ['.5', 50],
     ['4.3000', 430],
+    ['4.30E+00', 430],
+    ['1,235E+01', 1235],
   ])('reads %s as %i', (text, expected) => {
     expect(parseEuroCents(text)).toBe(expected);
   });
 
-  test.each(['1.234', '1,234', '4.3051', '€', '1e3', '$4.30', '99999999999'])(
-    'rejects %s',
-    text => {
-      expect(() => parseEuroCents(text)).toThrow(RowError);
-    }
-  );
+  test.each([
+    '1.234',
+    '1,234',
+    '4.3051',
+    '€',
+    '1e3',
+    '1.24E+01',
+    '$4.30',
+    '99999999999',
+  ])('rejects %s', text => {
+    expect(() => parseEuroCents(text)).toThrow(RowError);
+  });
 });
 
 describe('parseInstant', () => {
