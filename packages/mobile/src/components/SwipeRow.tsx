@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { IsSwipingContext } from '../context/IsSwipingContext';
 import { useTheme } from '../context/ThemeContext';
 import { spacing } from '../theme/theme';
 import AppText from './AppText';
@@ -64,9 +65,7 @@ export default function SwipeRow({
       containerStyle={styles.container}
       childrenContainerStyle={[styles.row, { backgroundColor: colors.page }]}
     >
-      {children}
-      {/* Keeps the end of a swipe from also pressing the row. */}
-      {isSwiping && <View style={StyleSheet.absoluteFill} />}
+      <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
     </Swipeable>
   );
 }

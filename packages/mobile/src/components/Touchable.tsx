@@ -1,5 +1,6 @@
 // The base of every control: a 44-point target that shows when it is pressed.
 
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { IsSwipingContext } from '../context/IsSwipingContext';
 import {
   DISABLED_OPACITY,
   MIN_TOUCH_SIZE,
@@ -19,12 +21,15 @@ interface TouchableProps extends PressableProps {
 
 export default function Touchable({
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
+  const isSwiping = useContext(IsSwipingContext);
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={isSwiping ? undefined : onPress}
       style={({ pressed }) => [
         styles.target,
         style,
