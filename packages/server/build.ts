@@ -1,4 +1,5 @@
-// Bundles the server's entry points, with @voiela/shared, into dist/.
+// Bundles the server's entry points, with @voiela/shared, into dist/ or the
+// directory given as the first argument.
 
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
@@ -9,14 +10,16 @@ const externalPackages = Object.keys({
   ...packageJson.optionalDependencies,
 }).filter(name => name !== '@voiela/shared');
 
-await rm('dist', { recursive: true, force: true });
+const [customDirectory] = process.argv.slice(2);
+
+if (!customDirectory) await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: {
     server: 'src/server.ts',
     ops: 'src/scripts/ops.ts',
     documentWorker: 'src/services/billing/documents/renderDocument.ts',
   },
-  outdir: 'dist',
+  outdir: customDirectory ?? 'dist',
   bundle: true,
   splitting: true,
   format: 'esm',

@@ -6,9 +6,11 @@ import type { ServerContext } from './context';
 import { identifyCaller } from './middleware/authentication';
 import { handleErrors, rejectUnknownRoute } from './middleware/errorHandling';
 import { limitRequestRate } from './middleware/rateLimiting';
-import { logRequests } from './middleware/requestLogging';
+import { recordRequests } from './middleware/requestLogging';
 import { ROUTER_FACTORIES } from './routes';
 import { createHealthRouter } from './routes/health';
+import { createMetricsRouter } from './routes/metrics';
+import { createMetrics } from './services/metrics/createMetrics';
 
 const MAX_JSON_BODY_SIZE = '64kb';
 
@@ -20,11 +22,12 @@ function parseTrustProxy(value: string | undefined): number | string {
 }
 
 export function createApp(context: ServerContext): Express {
+  const metrics = createMetrics(context);
   const app = express();
   app.set('trust proxy', parseTrustProxy(context.config.TRUST_PROXY));
   app.set('etag', false);
 
-  app.use(logRequests(context));
+  app.use(recordRequests(context, metrics));
   app.use(
     helmet({
       // The pages load no subresource, and upgrading breaks their forms on plain HTTP.
@@ -36,6 +39,7 @@ export function createApp(context: ServerContext): Express {
     next();
   });
   app.use(createHealthRouter(context));
+  app.use(createMetricsRouter(context, metrics));
   app.use(identifyCaller(context));
   app.use(limitRequestRate(context));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));

@@ -17,11 +17,7 @@ export interface ServerContext {
 
 export function createContext(config: Config): ServerContext {
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    logger
-  );
+  const pool = createPool(config, logger);
   return {
     config,
     pool,

@@ -3,14 +3,13 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
 import { createApp } from './app';
 import type { ServerContext } from './context';
-import { isDatabaseUnavailable } from './db/errors';
+import { createDatabase, createPool } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { waitForDatabase } from './db/waitForDatabase';
 import { startJobWorker } from './jobs/worker';
 
-const DATABASE_RETRY_DELAY_MS = 2000;
 const IDLE_CONNECTION_SWEEP_MS = 100;
 // Longer than a proxy's usual 60 s, so that the proxy closes a connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -19,22 +18,6 @@ export interface RunningServer {
   port: number;
   /** Resolves once in-flight requests and jobs have finished. */
   stop: () => Promise<void>;
-}
-
-async function waitForDatabase({ pool, logger }: ServerContext): Promise<void> {
-  for (;;) {
-    try {
-      await pool.query('select 1');
-      return;
-    } catch (err) {
-      if (!isDatabaseUnavailable(err)) throw err;
-      logger.warn(
-        { err },
-        'PostgreSQL is unreachable at DATABASE_URL; retrying'
-      );
-      await setTimeout(DATABASE_RETRY_DELAY_MS);
-    }
-  }
 }
 
 async function drainConnections(server: Server): Promise<void> {
@@ -49,20 +32,30 @@ async function drainConnections(server: Server): Promise<void> {
 export async function startServer(
   context: ServerContext
 ): Promise<RunningServer> {
-  await waitForDatabase(context);
+  const { config, logger } = context;
+  await waitForDatabase(context.pool, logger);
   await migrateDatabase(context);
 
+  // Requests have their own pool: it has a timeout, and jobs cannot exhaust it.
+  const requestPool = createPool(config, logger, {
+    queryTimeoutMs: config.DATABASE_TIMEOUT_MS,
+  });
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(context)
+    createApp({
+      ...context,
+      pool: requestPool,
+      db: createDatabase(requestPool),
+    })
   );
-  await once(server.listen(context.config.PORT), 'listening');
-  const jobWorker = await startJobWorker(context);
+  await once(server.listen(config.PORT), 'listening');
+  const jobWorker = startJobWorker(context);
 
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
       await Promise.all([drainConnections(server), jobWorker.stop()]);
+      await requestPool.end();
     },
   };
 }

@@ -1,15 +1,13 @@
 // Kills a real server process after the barrier has opened and before the
 // outcome is committed. The suite's server then plays the restarted one.
 
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { HOUR_MS } from '@voiela/shared';
-import supertest from 'supertest';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { buildServer, getSharedSettings } from '../support/builtServer';
 import { startParkingHarness } from './parkingHarness';
 
+const { spawnServer } = await buildServer();
 const { server, gateway, createDriver, advanceTime, runSettlingJob } =
   await startParkingHarness();
 let driver;
@@ -19,41 +17,17 @@ beforeEach(async () => {
   driver = await createDriver();
 });
 
-async function spawnServer() {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'packages/server/src/server.ts'],
-    {
-      stdio: ['ignore', 'pipe', 'inherit'],
-      env: {
-        ...process.env,
-        ...gateway.settings,
-        DATABASE_URL: server.context.config.DATABASE_URL,
-        PORT: '0',
-        LOG_LEVEL: 'info',
-      },
-    }
-  );
-  onTestFinished(() => void child.kill('SIGKILL'));
-  for await (const line of createInterface(child.stdout)) {
-    const { port } = JSON.parse(line);
-    if (port) return { child, url: `http://127.0.0.1:${port}` };
-  }
-  throw new Error('The server process exited before it listened.');
-}
-
 async function killServerDuringPress(path, body) {
-  const { child, url } = await spawnServer();
+  const { api, kill } = await spawnServer({
+    ...getSharedSettings(server),
+    ...gateway.settings,
+  });
   driver.setBarrierMode('answer_withheld');
   const requestFailure = expect(
-    supertest(url)
-      .post(path)
-      .auth(driver.accessToken, { type: 'bearer' })
-      .send(body)
+    api.post(path).auth(driver.accessToken, { type: 'bearer' }).send(body)
   ).rejects.toThrow();
   await driver.waitForHeldCommand();
-  child.kill('SIGKILL');
-  await Promise.all([once(child, 'exit'), requestFailure]);
+  await Promise.all([kill(), requestFailure]);
   driver.setBarrierMode('normal');
 }
 

@@ -21,6 +21,12 @@ const portSchema = yup.number().integer().min(0).max(65_535);
 const configSchema = yup.object({
   DATABASE_URL: yup.string().required(),
   DATABASE_POOL_SIZE: yup.number().integer().min(2).default(10),
+  DATABASE_TIMEOUT_MS: yup
+    .number()
+    .integer()
+    .min(1)
+    .max(600_000)
+    .default(10_000),
   PUBLIC_URL: httpUrlSchema,
   PORT: portSchema.default(3000),
   TRUST_PROXY: yup.string(),
@@ -29,6 +35,7 @@ const configSchema = yup.object({
     .string()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
+  METRICS_TOKEN: yup.string().min(32, 'must have 32 characters or more'),
   SMTP_URL: createUrlSchema('smtps', 'smtp'),
   MAIL_FROM: yup.string(),
   ROADS_DIR: yup.string(),

@@ -29,7 +29,11 @@ const MAIL_JOBS: Job[] = [
 ];
 
 export const ACCOUNTS_JOBS: Job[] = [
-  ...MAIL_JOBS.map(job => ({ ...job, isEnabled: isMailConfigured })),
+  ...MAIL_JOBS.map(job => ({
+    ...job,
+    group: 'mail' as const,
+    isEnabled: isMailConfigured,
+  })),
   {
     name: 'delete_expired_credentials',
     schedule: '17 * * * *',

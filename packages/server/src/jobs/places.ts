@@ -60,6 +60,7 @@ function createFeedJob({
 }: Feed): Job {
   return {
     name,
+    group: 'feeds',
     schedule,
     isEnabled: config => config[urlSetting] !== undefined,
     run(context) {

@@ -28,11 +28,13 @@ export const RESERVATIONS_JOBS: Job[] = [
   },
   {
     name: RESERVATION_MAIL_JOB,
+    group: 'mail',
     isEnabled: isMailConfigured,
     run: sendReservationMail,
   },
   {
     name: REFRESH_PARTNER_JOB,
+    group: 'feeds',
     schedule: '55 3 * * *',
     isEnabled: isPartnerConfigured,
     run: context =>

@@ -1,77 +1,88 @@
-// Runs the jobs of the PostgreSQL queue (graphile-worker).
+// Runs the jobs of the PostgreSQL queue (graphile-worker), one runner per group.
 
-import {
-  Logger,
-  parseCronItems,
-  run,
-  type RunnerOptions,
-  type Task,
-} from 'graphile-worker';
+import { setTimeout } from 'node:timers/promises';
+import type { Job as QueuedJob } from 'graphile-worker';
 import type { ServerContext } from '../context';
-import { createPool } from '../db/database';
-import { JOBS } from '.';
-import type { Job } from './job';
+import { createDatabase, createPool } from '../db/database';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeats,
+  unlockAbandonedJobs,
+} from './heartbeats';
+import { JOB_GROUPS, type JobGroup } from './job';
+import { runJobGroup } from './runJobGroup';
+import { listEnabledJobs } from './runnerOptions';
 
-const JOB_CONCURRENCY = 4;
-const QUEUE_POOL_SIZE = 3;
+const CONCURRENCY_BY_GROUP = { default: 4, mail: 4, feeds: 2 };
+// Each group's runner holds one connection for LISTEN.
+const POOL_SIZE = JOB_GROUPS.length + 4;
+// A clean-up statement may take longer than a request's.
+const QUERY_TIMEOUT_FACTOR = 3;
+const RUNNER_RESTART_DELAY_MS = 1000;
 
-function createTask(context: ServerContext, job: Job): Task {
-  return async payload => {
-    try {
-      await job.run(context, payload as never);
-    } catch (err) {
-      context.logger.error({ err, job: job.name }, 'job failed');
-      throw err;
-    }
-  };
+interface JobWorker {
+  /** Resolves once the jobs in progress have finished. */
+  stop: () => Promise<void>;
 }
 
-function listEnabledJobs({ config }: ServerContext): Job[] {
-  return JOBS.filter(job => job.isEnabled?.(config) ?? true);
-}
-
-export function createRunnerOptions(context: ServerContext): RunnerOptions {
-  const tasks = listEnabledJobs(context).map(
-    job => [job.name, createTask(context, job)] as const
-  );
-  return {
-    taskList: Object.fromEntries(tasks),
-    noHandleSignals: true,
-    // The library's log lines quote error messages, which can hold personal data.
-    logger: new Logger(() => () => {}),
-  };
-}
-
-export async function startJobWorker(
-  context: ServerContext
-): Promise<{ stop: () => Promise<void> }> {
-  const cronItems = listEnabledJobs(context).flatMap(({ name, schedule }) =>
-    schedule
-      ? [
-          {
-            task: name,
-            match: schedule,
-            options: { jobKey: name, maxAttempts: 3 },
-          },
-        ]
-      : []
-  );
-  // A separate pool, because the queue holds one connection for LISTEN.
-  const queuePool = createPool(
-    context.config.DATABASE_URL,
-    QUEUE_POOL_SIZE,
-    context.logger
-  );
-  const runner = await run({
-    ...createRunnerOptions(context),
-    pgPool: queuePool,
-    concurrency: JOB_CONCURRENCY,
-    parsedCronItems: parseCronItems(cronItems),
+export function startJobWorker(context: ServerContext): JobWorker {
+  const { config, logger, getCurrentTime } = context;
+  const pool = createPool(config, logger, {
+    maxConnections: POOL_SIZE,
+    queryTimeoutMs: QUERY_TIMEOUT_FACTOR * config.DATABASE_TIMEOUT_MS,
   });
+  const db = createDatabase(pool);
+  const runningJobs = new Set<QueuedJob>();
+  const stopController = new AbortController();
+  const { signal } = stopController;
+
+  async function repeatUntilStopped(
+    delayMs: number,
+    operation: () => Promise<void>
+  ): Promise<void> {
+    while (!signal.aborted) {
+      await operation().catch((err: unknown) =>
+        logger.warn({ err }, 'job queue interrupted')
+      );
+      // Rejects only on abort, which the loop condition handles.
+      await setTimeout(delayMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  async function superviseGroup(group: JobGroup): Promise<void> {
+    const jobs = listEnabledJobs(context).filter(
+      job => (job.group ?? 'default') === group
+    );
+    if (jobs.length === 0) return;
+    // A feed is imported in one long transaction, on the pool that has no timeout.
+    const jobContext = group === 'feeds' ? context : { ...context, pool, db };
+    await repeatUntilStopped(RUNNER_RESTART_DELAY_MS, () =>
+      runJobGroup(jobContext, {
+        jobs,
+        concurrency: CONCURRENCY_BY_GROUP[group],
+        queuePool: pool,
+        runningJobs,
+        stopSignal: signal,
+      })
+    );
+  }
+
+  async function maintainJobLocks(): Promise<void> {
+    const runnerIds = [...runningJobs].flatMap(job => job.locked_by ?? []);
+    const now = getCurrentTime();
+    await recordHeartbeats(db, runnerIds, now);
+    await unlockAbandonedJobs(db, now);
+  }
+
+  const loops = [
+    repeatUntilStopped(HEARTBEAT_INTERVAL_MS, maintainJobLocks),
+    ...JOB_GROUPS.map(superviseGroup),
+  ];
   return {
     async stop() {
-      await runner.stop();
-      await queuePool.end();
+      stopController.abort();
+      await Promise.all(loops);
+      await pool.end();
     },
   };
 }

@@ -5,12 +5,14 @@ import { findCaller, type Caller } from '../services/auth/sessions';
 
 const callerByRequest = new WeakMap<Request, Caller>();
 
+export function getBearerToken(request: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+}
+
 /** Resolves the bearer token. Each route decides whether it requires one. */
 export function identifyCaller(context: ServerContext): RequestHandler {
   return async (request, _response, next) => {
-    const token = /^Bearer (\S+)$/i.exec(
-      request.get('authorization') ?? ''
-    )?.[1];
+    const token = getBearerToken(request);
     const caller = token && (await findCaller(context, token));
     if (caller) callerByRequest.set(request, caller);
     next();

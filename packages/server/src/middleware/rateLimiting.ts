@@ -19,7 +19,11 @@ export function getSender(request: Request): Sender {
   return { userId, rateLimitKey: userId ?? getClientNetwork(request) };
 }
 
-/** Counts per user when signed in, since many phones share a carrier's address. */
+/** Prefers the user, since many phones share a carrier's address. */
+export function getClientKey(request: Request): string {
+  return getCaller(request)?.userId ?? getClientNetwork(request);
+}
+
 export function limitRequestRate(context: ServerContext): RequestHandler {
   const limiter = createRateLimiter(context, {
     name: 'requests',
@@ -27,9 +31,7 @@ export function limitRequestRate(context: ServerContext): RequestHandler {
     windowSeconds: 60,
   });
   return async (request, _response, next) => {
-    await limiter.consume(
-      getCaller(request)?.userId ?? getClientNetwork(request)
-    );
+    await limiter.consume(getClientKey(request));
     next();
   };
 }

@@ -10,6 +10,7 @@ import {
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { requireCaller, requireUserId } from '../middleware/authentication';
+import { createConcurrencyLimiter } from '../middleware/concurrencyLimiting';
 import { deleteAccount } from '../services/accounts/deleteAccount';
 import { exportUserData } from '../services/accounts/exportUserData';
 import { getOperatorContacts } from '../services/accounts/operator';
@@ -40,6 +41,10 @@ export function createAccountsRouter(context: ServerContext): Router {
   const { db } = context;
   const router = Router();
   const exportLimiter = createRateLimiter(context, EXPORT_RATE_LIMIT);
+  const exportQueue = createConcurrencyLimiter({
+    name: 'exports',
+    maxRunning: 1,
+  });
 
   router.get('/operator', async (_request, response) => {
     response.json(await getOperatorContacts(db));
@@ -76,7 +81,9 @@ export function createAccountsRouter(context: ServerContext): Router {
   router.get('/me/export', async (request, response) => {
     const userId = requireUserId(request);
     await exportLimiter.consume(userId);
-    const json = JSON.stringify(await exportUserData(context, userId), null, 2);
+    const json = await exportQueue.runTask(request, async () =>
+      JSON.stringify(await exportUserData(context, userId), null, 2)
+    );
     response.attachment(DATA_EXPORT_FILE_NAME).send(json);
   });
 

@@ -5,9 +5,10 @@ import {
   parseQuery,
   reportQuerySchema,
 } from '@voiela/shared';
-import { Router, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
 import type { ServerContext } from '../context';
 import { requireUserId } from '../middleware/authentication';
+import { createConcurrencyLimiter } from '../middleware/concurrencyLimiting';
 import { getCharge, setChargeBusiness } from '../services/billing/charges';
 import {
   getConsumption,
@@ -18,22 +19,34 @@ import {
   loadInvoice,
   loadReport,
 } from '../services/billing/documents/loadDocuments';
-import { renderInWorker } from '../services/billing/documents/renderInWorker';
+import {
+  MAX_RENDER_THREAD_COUNT,
+  renderInWorker,
+} from '../services/billing/documents/renderInWorker';
 import type { DocumentData } from '../services/billing/documents/types';
 import { listInvoices } from '../services/billing/invoices';
 import { parseIdParameter } from './parseIdParameter';
 
-async function sendDocument(
-  response: Response,
-  data: DocumentData
-): Promise<void> {
-  const content = await renderInWorker(data);
-  response.attachment(data.fileName).send(content);
-}
-
 export function createBillingRouter(context: ServerContext): Router {
   const { db } = context;
   const router = Router();
+  const documentLimiter = createConcurrencyLimiter({
+    name: 'documents',
+    maxRunning: MAX_RENDER_THREAD_COUNT,
+  });
+
+  // A document is loaded in its turn, so a waiting one holds no rows in memory.
+  function sendDocument(
+    request: Request,
+    response: Response,
+    loadData: () => Promise<DocumentData>
+  ): Promise<void> {
+    return documentLimiter.runTask(request, async () => {
+      const data = await loadData();
+      const content = await renderInWorker(data);
+      response.attachment(data.fileName).send(content);
+    });
+  }
 
   router.get('/consumption', async (request, response) => {
     const userId = requireUserId(request);
@@ -50,7 +63,9 @@ export function createBillingRouter(context: ServerContext): Router {
   router.get('/consumption/report', async (request, response) => {
     const userId = requireUserId(request);
     const query = parseQuery(reportQuerySchema, request.query);
-    await sendDocument(response, await loadReport(context, userId, query));
+    await sendDocument(request, response, () =>
+      loadReport(context, userId, query)
+    );
   });
 
   router.get('/charges/:id', async (request, response) => {
@@ -73,13 +88,13 @@ export function createBillingRouter(context: ServerContext): Router {
   router.get('/invoices/:id/pdf', async (request, response) => {
     const userId = requireUserId(request);
     const id = parseIdParameter(request.params.id);
-    await sendDocument(response, await loadInvoice(db, userId, id));
+    await sendDocument(request, response, () => loadInvoice(db, userId, id));
   });
 
   router.get('/credit-notes/:id/pdf', async (request, response) => {
     const userId = requireUserId(request);
     const id = parseIdParameter(request.params.id);
-    await sendDocument(response, await loadCreditNote(db, userId, id));
+    await sendDocument(request, response, () => loadCreditNote(db, userId, id));
   });
 
   return router;

@@ -6,7 +6,7 @@ import {
 } from '@voiela/shared';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
-import { parseAttachmentUpload } from '../middleware/attachmentUpload';
+import { acceptAttachmentUpload } from '../middleware/uploadLimiting';
 import { getOptionalUserId, requireUserId } from '../middleware/authentication';
 import { getSender } from '../middleware/rateLimiting';
 import {
@@ -26,16 +26,19 @@ export function createSupportRouter(context: ServerContext): Router {
     response.json({ items: HELP_ARTICLES });
   });
 
-  router.post('/tickets', parseAttachmentUpload, async (request, response) => {
-    const sender = getSender(request);
-    const input = parseInput(
-      sender.userId ? ticketRequestSchema : visitorTicketRequestSchema,
-      request.body
-    );
-    const attachment =
-      request.file && (await parseAttachment(request.file.buffer));
-    response.json(await createTicket(context, sender, input, attachment));
-  });
+  router.post(
+    '/tickets',
+    acceptAttachmentUpload(async (request, response) => {
+      const sender = getSender(request);
+      const input = parseInput(
+        sender.userId ? ticketRequestSchema : visitorTicketRequestSchema,
+        request.body
+      );
+      const attachment =
+        request.file && (await parseAttachment(request.file.buffer));
+      response.json(await createTicket(context, sender, input, attachment));
+    })
+  );
 
   router.get('/tickets', async (request, response) => {
     response.json({

@@ -7,7 +7,7 @@ import { afterAll, inject, onTestFinished, vi } from 'vitest';
 import { createApp } from '../../app';
 import { parseConfig, type Environment } from '../../config/config';
 import { createContext } from '../../context';
-import { createRunnerOptions } from '../../jobs/worker';
+import { createRunnerOptions } from '../../jobs/runnerOptions';
 import { runOps } from '../../scripts/runOps';
 import { listTags } from '../../services/accounts/tags';
 import { hashPassword } from '../../services/auth/passwords';

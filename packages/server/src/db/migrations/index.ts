@@ -7,6 +7,7 @@ import * as trips from './005_trips';
 import * as parking from './006_parking';
 import * as reservations from './007_reservations';
 import * as support from './008_support';
+import * as jobs from './009_jobs';
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006_parking': parking,
   '007_reservations': reservations,
   '008_support': support,
+  '009_jobs': jobs,
 };

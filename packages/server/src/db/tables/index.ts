@@ -1,6 +1,7 @@
 import type { AccountsTables } from './accounts';
 import type { BillingTables } from './billing';
 import type { GeocodingTables } from './geocoding';
+import type { JobsTables } from './jobs';
 import type { ParkingTables } from './parking';
 import type { PlacesTables } from './places';
 import type { ReservationsTables } from './reservations';
@@ -12,6 +13,7 @@ export interface Tables
     AccountsTables,
     BillingTables,
     GeocodingTables,
+    JobsTables,
     ParkingTables,
     PlacesTables,
     ReservationsTables,

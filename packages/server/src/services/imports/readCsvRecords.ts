@@ -32,6 +32,20 @@ async function* prependChunk(first: string, rest: AsyncIterable<string>) {
   yield* rest;
 }
 
+/** csv-parse's `max_record_size` does not count delimiters, so empty fields evade it. */
+async function* limitLineLength(chunks: AsyncIterable<string>) {
+  let lineLength = 0;
+  for await (const chunk of chunks) {
+    lineLength = /[\r\n]/.test(chunk) ? 0 : lineLength + chunk.length;
+    if (lineLength > MAX_RECORD_LENGTH) {
+      throw new InputError(
+        `A CSV line exceeds ${MAX_RECORD_LENGTH} characters.`
+      );
+    }
+    yield chunk;
+  }
+}
+
 function countEmbeddedLineBreaks(fields: string[]): number {
   let count = 0;
   for (const field of fields) {
@@ -56,7 +70,7 @@ export async function* readCsvRecords(
       relax_quotes: true,
       max_record_size: MAX_RECORD_LENGTH,
     });
-    Readable.from(prependChunk(leadingText, chunks))
+    Readable.from(limitLineLength(prependChunk(leadingText, chunks)))
       .on('error', error => parser.destroy(error))
       .pipe(parser);
 

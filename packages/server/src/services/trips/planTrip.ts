@@ -1,5 +1,4 @@
 import {
-  ApiError,
   ESTIMATE_VEHICLE,
   priceTrip,
   toParisDate,
@@ -7,7 +6,6 @@ import {
   type TripPlanRequest,
   type VehicleClass,
 } from '@voiela/shared';
-import pLimit from 'p-limit';
 import { requireSetting } from '../../config/requireSetting';
 import type { ServerContext } from '../../context';
 import { findUnitPrice } from './findUnitPrice';
@@ -17,13 +15,8 @@ import { buildTollSections } from './tolls/buildTollSections';
 import { loadTariffTable } from './tolls/loadTariffTable';
 
 const LORRY_CLASSES: VehicleClass[] = [3, 4];
-/** Valhalla shares Node's four pool threads with password hashing and file I/O. */
-const MAX_RUNNING_PLANS = 1;
-const MAX_QUEUED_PLANS = 200;
 
-const limitConcurrency = pLimit(MAX_RUNNING_PLANS);
-
-async function computePlan(
+export async function planTrip(
   context: ServerContext,
   request: TripPlanRequest
 ): Promise<TripPlan> {
@@ -60,17 +53,4 @@ async function computePlan(
     },
     unitPrice
   );
-}
-
-export async function planTrip(
-  context: ServerContext,
-  request: TripPlanRequest
-): Promise<TripPlan> {
-  if (limitConcurrency.pendingCount >= MAX_QUEUED_PLANS) {
-    throw new ApiError(
-      'service_unavailable',
-      `${MAX_QUEUED_PLANS} plans are already queued.`
-    );
-  }
-  return limitConcurrency(() => computePlan(context, request));
 }

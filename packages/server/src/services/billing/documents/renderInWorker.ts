@@ -1,13 +1,12 @@
 // Renders documents off the main thread, so that they stall no other request.
 
-import { ApiError, MINUTE_MS } from '@voiela/shared';
+import { MINUTE_MS } from '@voiela/shared';
 import type { Piscina } from 'piscina';
 import type { DocumentData } from './types';
 
 type WorkerPool = Piscina<DocumentData, Uint8Array>;
 
-const MAX_THREAD_COUNT = 2;
-const MAX_QUEUED_DOCUMENTS = 200;
+export const MAX_RENDER_THREAD_COUNT = 2;
 
 let poolPromise: Promise<WorkerPool> | undefined;
 
@@ -17,7 +16,7 @@ async function createWorkerPool(): Promise<WorkerPool> {
     // build.ts emits an entry point of the same name beside the bundled server.
     filename: new URL('./documentWorker.js', import.meta.url).href,
     minThreads: 1,
-    maxThreads: MAX_THREAD_COUNT,
+    maxThreads: MAX_RENDER_THREAD_COUNT,
     idleTimeout: MINUTE_MS,
   });
 }
@@ -25,11 +24,5 @@ async function createWorkerPool(): Promise<WorkerPool> {
 export async function renderInWorker(data: DocumentData): Promise<Buffer> {
   poolPromise ??= createWorkerPool();
   const pool = await poolPromise;
-  if (pool.queueSize >= MAX_QUEUED_DOCUMENTS) {
-    throw new ApiError(
-      'service_unavailable',
-      `${MAX_QUEUED_DOCUMENTS} documents are already waiting to be rendered.`
-    );
-  }
   return Buffer.from(await pool.run(data));
 }

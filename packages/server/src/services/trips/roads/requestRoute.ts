@@ -1,9 +1,12 @@
 // Sends one route request to Valhalla, and translates its errors.
 
-import { ApiError, type Coordinates, type FieldErrors } from '@voiela/shared';
+import { ApiError, type Coordinates } from '@voiela/shared';
 import type { RoadNetwork } from './roadNetwork';
 
 const MAX_ROAD_DISTANCE_M = 10_000;
+// Valhalla's search box grows without bound towards a pole, where no road lies.
+const MAX_ROAD_LATITUDE = 80;
+const ENDPOINTS = ['origin', 'destination'] as const;
 const NO_EDGE_ERROR_CODE = 171;
 // Over the distance limit; unconnected regions; unreachable location; no path.
 const NO_ROUTE_ERROR_CODES = [154, 170, 441, 442];
@@ -42,20 +45,28 @@ function toLocation({ lat, lng }: Coordinates) {
   return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
 }
 
+function createNoRoadError(endpoints: string[]): ApiError {
+  return new ApiError(
+    'no_road_nearby',
+    `No road lies within ${MAX_ROAD_DISTANCE_M} m of ${endpoints.join(' and ')}.`,
+    Object.fromEntries(endpoints.map(endpoint => [endpoint, 'invalid']))
+  );
+}
+
 /** Without `avoidTolls`, so that it distinguishes "no road" from "no free road". */
 async function findUnreachableEndpoints(
   { actor }: RoadNetwork,
   request: RouteRequest
-): Promise<FieldErrors> {
-  const fields: FieldErrors = {};
-  for (const endpoint of ['origin', 'destination'] as const) {
+): Promise<string[]> {
+  const endpoints: string[] = [];
+  for (const endpoint of ENDPOINTS) {
     const [match] = (await actor.locate({
       locations: [toLocation(request[endpoint])],
       costing: 'auto',
     })) as { edges: unknown[] | null }[];
-    if (!match?.edges?.length) fields[endpoint] = 'invalid';
+    if (!match?.edges?.length) endpoints.push(endpoint);
   }
-  return fields;
+  return endpoints;
 }
 
 async function translateError(
@@ -67,22 +78,21 @@ async function translateError(
   if (code !== NO_EDGE_ERROR_CODE && !NO_ROUTE_ERROR_CODES.includes(code)) {
     return error;
   }
-  const fields = await findUnreachableEndpoints(network, request);
-  const endpoints = Object.keys(fields).join(' and ');
-  if (!endpoints) {
-    return new ApiError('no_route', 'No route joins origin and destination.');
-  }
-  return new ApiError(
-    'no_road_nearby',
-    `No road lies within ${MAX_ROAD_DISTANCE_M} m of ${endpoints}.`,
-    fields
-  );
+  const endpoints = await findUnreachableEndpoints(network, request);
+  return endpoints.length > 0
+    ? createNoRoadError(endpoints)
+    : new ApiError('no_route', 'No route joins origin and destination.');
 }
 
 export async function requestRoute(
   network: RoadNetwork,
   request: RouteRequest
 ): Promise<OsrmRoute> {
+  const polarEndpoints = ENDPOINTS.filter(
+    endpoint => Math.abs(request[endpoint].lat) > MAX_ROAD_LATITUDE
+  );
+  if (polarEndpoints.length > 0) throw createNoRoadError(polarEndpoints);
+
   const { origin, destination, isLorry, avoidTolls } = request;
   const costing = isLorry ? 'truck' : 'auto';
   try {

@@ -1,0 +1,3 @@
+export interface JobsTables {
+  jobHeartbeats: { runnerId: string; expiresAt: Date };
+}
