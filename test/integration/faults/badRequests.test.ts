@@ -1,0 +1,96 @@
+import { gzipSync } from 'node:zlib';
+import { createApp } from '@voiela/server/src/app';
+import { expect, test } from 'vitest';
+import { generateMutations } from '../support/mutations';
+import { prepareRequest, SAMPLE_BUILDERS } from '../support/sampleRequests';
+import { createScenario, startConfiguredServer } from '../support/scenario';
+
+const { server } = await startConfiguredServer();
+const ROUTES = Object.keys(SAMPLE_BUILDERS);
+
+function listRoutes({ stack = [] }): string[] {
+  return stack.flatMap(({ route, handle }) =>
+    route
+      ? Object.keys(route.methods).map(
+          method => `${method.toUpperCase()} ${route.path}`
+        )
+      : listRoutes(handle)
+  );
+}
+
+async function prepareNewRequest(route) {
+  return prepareRequest(route, await createScenario(server));
+}
+
+test('every route has a request in sampleRequests.ts', () => {
+  const appRoutes = listRoutes(createApp(server.context).router);
+  expect(ROUTES.toSorted()).toEqual(appRoutes.toSorted());
+});
+
+test.each(ROUTES)('%s answers bad input without a 5xx', async route => {
+  let request = await prepareNewRequest(route);
+  for (const { mutateInput, description } of generateMutations(
+    request.sample
+  )) {
+    await server.context.pool.query(
+      'delete from rate_limits; delete from login_attempts'
+    );
+    const response = await request.sendRequest(
+      server.api,
+      mutateInput(request.sample)
+    );
+    expect.soft(response.status, description).toBeLessThan(500);
+    // An accepted write consumes the sample's id, token or account.
+    if (response.ok && !route.startsWith('GET'))
+      request = await prepareNewRequest(route);
+  }
+  // This proves that the mutations were made from a valid request.
+  const response = await request.sendRequest(server.api);
+  expect(response.status, response.text).toBeLessThan(300);
+});
+
+test.each([
+  ['deep nesting', {}, `${'['.repeat(30_000)}${']'.repeat(30_000)}`, 400],
+  [
+    'an oversized body',
+    {},
+    JSON.stringify({ message: 'x'.repeat(70_000) }),
+    413,
+  ],
+  [
+    'gzip that unpacks past the limit',
+    { 'Content-Encoding': 'gzip' },
+    gzipSync(Buffer.alloc(10_000_000, ' ')),
+    413,
+  ],
+  ['corrupt gzip', { 'Content-Encoding': 'gzip' }, '{}', 400],
+  [
+    'an unknown charset',
+    { 'Content-Type': 'application/json; charset=x' },
+    '{}',
+    400,
+  ],
+  [
+    'multipart without a boundary',
+    { 'Content-Type': 'multipart/form-data' },
+    'x',
+    400,
+  ],
+  [
+    'truncated multipart',
+    { 'Content-Type': 'multipart/form-data; boundary=x' },
+    '--x\r\n',
+    400,
+  ],
+])('%s is refused', async (_name, headers, body, expectedStatus) => {
+  const response = await fetch(`${server.url}/tickets`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body,
+  });
+  expect(response.status).toBe(expectedStatus);
+});
+
+test('a malformed escape in the path is refused', async () => {
+  await server.api.get('/places/%E0%80').expect(400);
+});
