@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/chromium';
+import {
+  getChromiumLaunchOptions,
+  PHONE_CONTEXT_OPTIONS,
+} from './dev/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,9 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    locale: 'fr-FR',
-    timezoneId: 'Europe/Paris',
+    ...PHONE_CONTEXT_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

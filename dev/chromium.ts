@@ -23,3 +23,9 @@ export function getChromiumLaunchOptions() {
     args: ['--enable-unsafe-swiftshader', '--disable-quic'],
   };
 }
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'fr-FR',
+  timezoneId: 'Europe/Paris',
+};

@@ -4,6 +4,12 @@ import { formatNetworkCookie } from '../../dev/networkCookie';
 
 type Name = string | RegExp;
 
+interface SentMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
 /** The actions that browser tests share. Labels are French. */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -11,7 +17,7 @@ export class AppDriver {
   /** Starts the app, or restarts it with only what it has stored. */
   async launch() {
     await this.page.goto('/');
-    await expect(this.page.getByRole('tablist')).toBeVisible();
+    await this.page.getByRole('tablist').waitFor();
   }
 
   /** Starts the app with a stored session for `email`. */
@@ -20,7 +26,9 @@ export class AppDriver {
       data: { email, password: DEMO_PASSWORD },
       failOnStatusCode: true,
     });
-    const { user, ...tokens } = await response.json();
+    const { user, ...tokens } = (await response.json()) as {
+      user: { id: string };
+    };
     const session = {
       state: { user: { id: user.id, email }, tokens },
       version: 0,
@@ -89,12 +97,12 @@ export class AppDriver {
   }
 
   /** Calls a control endpoint of the development stack. */
-  async postControl(path: string, data = {}) {
+  async postControl<Body>(path: string, data = {}): Promise<Body> {
     const response = await this.page.request.post(`/dev${path}`, {
       data,
       failOnStatusCode: true,
     });
-    return response.json();
+    return (await response.json()) as Body;
   }
 
   /** Imports a subscriber with one tag and no charges, for this test alone. */
@@ -109,9 +117,10 @@ export class AppDriver {
 
   /** Returns the newest mail to `recipient` whose subject or text matches. */
   async waitForMail(recipient: string, pattern = /./) {
-    let mail;
+    let mail: SentMail | undefined;
     await expect(async () => {
-      const messages = await (await this.page.request.get('/dev/mail')).json();
+      const response = await this.page.request.get('/dev/mail');
+      const messages = (await response.json()) as SentMail[];
       mail = messages.find(
         ({ to, subject, text }) =>
           to === recipient && pattern.test(`${subject}\n${text}`)
