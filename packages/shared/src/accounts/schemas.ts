@@ -115,7 +115,9 @@ export const plateSchema = yup
   .string()
   .trim()
   .uppercase()
-  .transform((text: string) => text?.replace(FRENCH_PLATE_PATTERN, '$1-$2-$3'))
+  .transform(
+    (text: string) => text && text.replace(FRENCH_PLATE_PATTERN, '$1-$2-$3')
+  )
   .required()
   .matches(/^[A-Z0-9][A-Z0-9 -]{1,10}[A-Z0-9]$/, {
     message: 'invalid_plate',
