@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@voiela/shared';
 import { expect, test } from 'vitest';
 import { startParkingHarness } from './parkingHarness';
 
-const { createDriver, advanceTime } = await startParkingHarness();
+const { gateway, createDriver, advanceTime, runSettlingJob } =
+  await startParkingHarness();
 
 const postDeletion = ({ api }) =>
   api.post('/me/deletion').send({ currentPassword: PASSWORD });
@@ -13,6 +14,19 @@ test('an account cannot be deleted while its car is inside', async () => {
   await driver.pressEnter();
   const { body } = await postDeletion(driver).expect(409);
   expect(body.error.code).toBe('stay_in_progress');
+});
+
+test('an unanswered entry delays the deletion until the gateway has reported', async () => {
+  const driver = await createDriver();
+  gateway.switches.isRecordAvailable = false;
+  driver.setBarrierMode('proxy_timeout');
+  await driver.pressEnter();
+  await postDeletion(driver).expect(409);
+
+  gateway.switches.isRecordAvailable = true;
+  advanceTime(2 * MINUTE_MS);
+  await runSettlingJob();
+  await postDeletion(driver).expect(204);
 });
 
 test("a deletion after the exit keeps the stay's charge", async () => {

@@ -1,5 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { profileSchema, type Profile, type User } from '@voiela/shared';
+import {
+  formatPhone,
+  profileSchema,
+  type Profile,
+  type User,
+} from '@voiela/shared';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { saveProfile } from '../services/accounts';
@@ -20,7 +25,7 @@ export function useProfileForm({
   // Untouched fields follow a refresh, so that a save restores no cached value.
   const form = useForm({
     resolver: yupResolver(profileSchema),
-    values: { firstName, lastName, phone, address },
+    values: { firstName, lastName, phone: formatPhone(phone), address },
     resetOptions: { keepDirtyValues: true },
   });
   const closeScreen = useDiscardGuard(

@@ -37,7 +37,7 @@ export default function ProfileCard({ user }: ProfileCardProps) {
         ? formatPhone(user.phone)
         : t('accounts.profile.noPhone'),
     },
-    { name: 'address', icon: MapPin, text: `${line1}, ${postcode} ${city}` },
+    { name: 'address', icon: MapPin, text: `${line1}\n${postcode} ${city}` },
   ];
 
   return (

@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  buildNextKeyProps,
   EMAIL_INPUT_PROPS,
   PASSWORD_INPUT_PROPS,
 } from '../../helpers/inputProps';
@@ -61,9 +62,7 @@ export default function SignInForm() {
         name="email"
         label={t('accounts.signIn.email')}
         textContentType="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...buildNextKeyProps(() => setFocus('password'))}
       />
       <FormField
         {...PASSWORD_INPUT_PROPS}

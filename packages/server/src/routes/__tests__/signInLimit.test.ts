@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { PASSWORD } from '../../__tests__/support/fixtures';
 import { startSuiteServer } from '../../__tests__/support/testServer';
 import { SIGN_IN_FAILURE_LIMIT } from '../../middleware/signInLimiting';

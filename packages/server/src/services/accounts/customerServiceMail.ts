@@ -28,7 +28,7 @@ export async function sendLostTagMail(
     subject: `Badge ${tag.number} déclaré perdu ou volé`,
     paragraphs: [
       `${tag.firstName} ${tag.lastName} (client ${tag.customerRef}) a déclaré perdu ou volé le badge ${tag.number} (${tag.plate}) le ${formatParisDateTime(tag.lostAt)}.`,
-      `Bloquez-le sur le réseau, puis confirmez le blocage :\nnpm run ops -- tag block ${tag.number}`,
+      `Bloquez-le sur le réseau, puis confirmez le blocage\u00a0:\nnpm run ops -- tag block ${tag.number}`,
     ],
   });
 }
@@ -57,7 +57,7 @@ export async function sendDeletionMail(
       `Le client ${customerRef} a supprimé son compte, ce qui met fin à son abonnement. Les sommes dues restent facturées.`,
       ...tags.map(
         ({ number }) =>
-          `Bloquez le badge ${number} sur le réseau, puis confirmez le blocage :\nnpm run ops -- tag block ${number}`
+          `Bloquez le badge ${number} sur le réseau, puis confirmez le blocage\u00a0:\nnpm run ops -- tag block ${number}`
       ),
     ],
   });

@@ -15,13 +15,40 @@ import {
 } from '../auth/credentials';
 import { revokeCredentials } from '../auth/revokeCredentials';
 import { enqueueSecurityNotice } from '../auth/securityNotices';
-import { listUnsettledSessions } from '../parking/sessions';
 import { enqueueJob } from '../queue/enqueueJob';
 import { eraseUserReservationData } from '../reservations/userReservationData';
 import { eraseUserSupportData } from '../support/userSupportData';
 import { DELETION_MAIL_JOB } from './customerServiceMail';
 import { deactivateSubscription } from './subscriptionStatus';
 import type { UserRow } from './users';
+
+/**
+ * Exit needs a sign-in. An unanswered entry may have opened the barrier, so it
+ * counts until the gateway reports the car absent.
+ */
+async function assertNoCarInside(trx: Database, userId: string): Promise<void> {
+  const session = await trx
+    .selectFrom('parkingSessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where(eb =>
+      eb.or([
+        eb('isUnsettled', '=', true),
+        eb.and([
+          eb('failureReason', '=', 'no_response'),
+          eb('wasReportedAbsent', '=', false),
+          eb('nextCheckAt', 'is not', null),
+        ]),
+      ])
+    )
+    .executeTakeFirst();
+  if (session) {
+    throw new ApiError(
+      'stay_in_progress',
+      `Parking session ${session.id} is not settled.`
+    );
+  }
+}
 
 async function erasePersonalData(
   trx: Database,
@@ -53,13 +80,7 @@ async function deleteUser(
   language: Language,
   now: Date
 ): Promise<void> {
-  // Exit needs a session, so a deletion would leave the car behind the barrier.
-  if ((await listUnsettledSessions(trx, userId)).length > 0) {
-    throw new ApiError(
-      'stay_in_progress',
-      'The account has an unsettled parking session.'
-    );
-  }
+  await assertNoCarInside(trx, userId);
   await revokeCredentials(trx, userId);
   await deactivateSubscription(trx, userId, 'closed', now);
   // lost_at stays null, so that these tags' later passages are billed.
