@@ -7,28 +7,32 @@ import {
 import type { ServerContext } from '../../context';
 
 const MAX_STATION_COUNT = 20;
+const RADII_M = [10_000, 25_000, MAX_SEARCH_RADIUS_M];
+
+interface StationPrice {
+  price: number;
+  distanceM: number;
+}
 
 export interface MeanFuelPrice {
   priceMilliEuro: number;
   stationCount: number;
 }
 
-/**
- * Averages `grade` over the 20 stations nearest to `point` whose price is at
- * most 7 days old. Returns null if `radiusM` holds none.
- */
-export async function getMeanFuelPrice(
+/** Returns the nearest prices of `grade` that are at most 7 days old. */
+async function listNearestPrices(
   { pool, getCurrentTime }: ServerContext,
   grade: FuelGrade,
-  point: Coordinates,
-  radiusM = MAX_SEARCH_RADIUS_M
-): Promise<MeanFuelPrice | null> {
-  const { rows } = await pool.query<MeanFuelPrice>({
-    name: 'get_mean_fuel_price',
+  point: Coordinates
+): Promise<StationPrice[]> {
+  const cutoff = new Date(getCurrentTime().getTime() - FUEL_PRICE_MAX_AGE_MS);
+  const { rows } = await pool.query<StationPrice>({
+    name: 'list_nearest_fuel_prices',
     text: `
-      select avg(price)::integer as "priceMilliEuro", count(*) as "stationCount"
+      select price, chord_to_distance_m(chord) as "distanceM"
       from (
-        select (offers -> $1::text)::integer as price,
+        select
+          (offers -> $1::text)::integer as price,
           position <-> (select to_sphere_point($2, $3)) as chord
         from places
         where kind = 'fuel' and not is_duplicate
@@ -38,17 +42,31 @@ export async function getMeanFuelPrice(
             from json_array_elements(details -> 'fuelPrices') as fuel_price
             where fuel_price ->> 'grade' = $1
           )
-        order by chord limit ${MAX_STATION_COUNT}
-      ) as station
-      where chord_to_distance_m(chord) <= $4
-      having count(*) > 0`,
-    values: [
-      grade,
-      point.lat,
-      point.lng,
-      radiusM,
-      new Date(getCurrentTime().getTime() - FUEL_PRICE_MAX_AGE_MS),
-    ],
+        order by chord
+        limit ${MAX_STATION_COUNT}
+      ) as station`,
+    values: [grade, point.lat, point.lng, MAX_SEARCH_RADIUS_M, cutoff],
   });
-  return rows[0] ?? null;
+  return rows;
+}
+
+/** Averages the recent prices in the smallest of RADII_M that has any. */
+export async function getMeanFuelPrice(
+  context: ServerContext,
+  grade: FuelGrade,
+  point: Coordinates
+): Promise<MeanFuelPrice | null> {
+  const nearestStations = await listNearestPrices(context, grade, point);
+  for (const radiusM of RADII_M) {
+    const stations = nearestStations.filter(
+      ({ distanceM }) => distanceM <= radiusM
+    );
+    if (stations.length === 0) continue;
+    const priceSum = stations.reduce((sum, { price }) => sum + price, 0);
+    return {
+      priceMilliEuro: Math.round(priceSum / stations.length),
+      stationCount: stations.length,
+    };
+  }
+  return null;
 }

@@ -196,6 +196,23 @@ describe('getMeanFuelPrice', () => {
     });
   });
 
+  test.each([
+    [DIJON.lat, 1700],
+    [DIJON.lat + 0.3, 1900],
+  ])(
+    'widens only until it has a price: from latitude %d, %i',
+    async (lat, priceMilliEuro) => {
+      await importStations([
+        { content: buildPriceXml('1.7'), lat },
+        { content: buildPriceXml('2.1'), lat: DIJON.lat + 0.4 },
+      ]);
+
+      expect(
+        await getMeanFuelPrice(server.context, 'diesel', DIJON)
+      ).toMatchObject({ priceMilliEuro });
+    }
+  );
+
   test('returns null where the grade is not sold', async () => {
     await importStations([{}]);
 
