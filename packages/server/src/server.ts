@@ -3,6 +3,7 @@
 import { parseConfig } from './config/config';
 import { loadEnvironment } from './config/loadEnvironment';
 import { createContext } from './context';
+import { startDocumentWorkers } from './services/billing/documents/renderInWorker';
 import { startServer } from './startServer';
 
 // Added to BARRIER_TIMEOUT_MS, since Enter and Exit are the longest requests.
@@ -21,6 +22,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 try {
   const context = createContext(parseConfig(loadEnvironment()));
   const { config, logger } = context;
+  await startDocumentWorkers();
   const server = await startServer(context);
   const stopSignal = waitForStopSignal();
   logger.info({ port: server.port }, 'listening');

@@ -1,6 +1,5 @@
 // The SMTP client. Call it from a job, so that an outage only delays the mail.
 
-import nodemailer from 'nodemailer';
 import type { Config } from '../../config/config';
 import { requireSetting } from '../../config/requireSetting';
 import { renderMailHtml, renderMailText, type MailBody } from './mailTemplate';
@@ -24,6 +23,7 @@ function toAddress(address: string) {
 }
 
 export async function sendMail(config: Config, mail: Mail): Promise<void> {
+  const { default: nodemailer } = await import('nodemailer');
   const transport = nodemailer.createTransport({
     url: requireSetting(config, 'SMTP_URL'),
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -21,8 +21,13 @@ async function createWorkerPool(): Promise<WorkerPool> {
   });
 }
 
-export async function renderInWorker(data: DocumentData): Promise<Buffer> {
+/** The first call starts a thread, which loads PDFKit and the fonts. */
+export function startDocumentWorkers(): Promise<WorkerPool> {
   poolPromise ??= createWorkerPool();
-  const pool = await poolPromise;
+  return poolPromise;
+}
+
+export async function renderInWorker(data: DocumentData): Promise<Buffer> {
+  const pool = await startDocumentWorkers();
   return Buffer.from(await pool.run(data));
 }
