@@ -84,3 +84,14 @@ test('an entry without BARRIER_URL is not_configured', async () => {
   const response = await driver.postEntry().expect(503);
   expect(response.body.error.code).toBe('not_configured');
 });
+
+test('a tag declared lost during the lookup before an entry is refused', async () => {
+  sendResponse = response => response.status(500).end();
+  await driver.pressEnter();
+  sendResponse = async response => {
+    await driver.api.post(`/tags/${driver.tag.id}/lost`);
+    response.status(404).end();
+  };
+  const { body } = await driver.postEntry().expect(409);
+  expect(body.error.code).toBe('tag_not_active');
+});

@@ -2,10 +2,6 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
-    create extension if not exists btree_gist;
-    create extension if not exists cube;
-    create extension if not exists pg_trgm;
-
     -- The layout that rate-limiter-flexible requires. Unlogged, so that a
     -- request never waits for a WAL flush.
     create unlogged table rate_limits (

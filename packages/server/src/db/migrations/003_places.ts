@@ -11,6 +11,8 @@ function buildPriceIndexSql(grade: string): string {
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    create extension if not exists cube;
+
     -- A position on the sphere of radius EARTH_RADIUS_M. The distance between
     -- two such points is a chord, which sorts like the great-circle distance.
     -- The rounding prevents an underflow error for a longitude very near 0.

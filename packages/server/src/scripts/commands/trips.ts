@@ -1,15 +1,7 @@
-import { InvalidArgumentError } from 'commander';
 import { parseDate } from '../../services/imports/parseDates';
 import { importTolls } from '../../services/trips/tariffs/importTolls';
 import type { Cli } from '../cli';
-
-function parseDateOption(text: string): string {
-  try {
-    return parseDate(text);
-  } catch (error) {
-    throw new InvalidArgumentError(`It ${(error as Error).message}`);
-  }
-}
+import { toArgumentParser } from '../toArgumentParser';
 
 export function registerTripsCommands(cli: Cli): void {
   cli
@@ -35,7 +27,7 @@ export function registerTripsCommands(cli: Cli): void {
     .requiredOption(
       '--valid-from <date>',
       'the first day on which the tariffs apply (YYYY-MM-DD)',
-      parseDateOption
+      toArgumentParser(parseDate)
     )
     .action((source: string, { validFrom }: { validFrom: string }) =>
       cli.runMutation((context, reporter) =>

@@ -7,6 +7,7 @@ import {
 } from '../../db/bulkTransaction';
 import { countAffectedRows } from '../../db/countAffectedRows';
 import type { Database } from '../../db/database';
+import { groupIntoBatches } from '../imports/groupIntoBatches';
 import { readCsv } from '../imports/readCsv';
 import type { Counts, Reporter } from '../imports/reporter';
 import { buildBillingMonthSql, lockOpenMonths } from './billingMonths';
@@ -37,16 +38,6 @@ const CONFLICT_QUERY = sql<{ line: number; reason: string }>`
     <> (tags.id, staged.occurred_at, staged.entry_station,
       staged.exit_station, staged.vehicle_class, staged.amount_cents)
   order by line`;
-
-async function readBatch(rows: AsyncIterator<CopyRow>): Promise<CopyRow[]> {
-  const batch: CopyRow[] = [];
-  while (batch.length < BATCH_ROW_COUNT) {
-    const result = await rows.next();
-    if (result.done) break;
-    batch.push(result.value);
-  }
-  return batch;
-}
 
 /** Inserts the new staged passages, empties the table and returns their count. */
 async function insertStagedPassages(
@@ -79,17 +70,18 @@ async function insertStagedPassages(
 /** Parses each batch while PostgreSQL inserts the previous one. */
 async function insertPassages(
   { db, copyRows }: BulkTransaction,
-  rows: AsyncIterator<CopyRow>,
+  rows: AsyncIterable<CopyRow>,
   firstOpenMonth: string,
   reporter: Reporter
 ): Promise<number> {
   let addedCount = 0;
-  let batch = await readBatch(rows);
-  while (batch.length > 0) {
-    const stagedCount = await copyRows('staged_passages', batch);
+  const batches = groupIntoBatches(rows, BATCH_ROW_COUNT);
+  let batch = await batches.next();
+  while (!batch.done) {
+    const stagedCount = await copyRows('staged_passages', batch.value);
     const [insertedCount, nextBatch] = await Promise.all([
       insertStagedPassages(db, stagedCount, firstOpenMonth, reporter),
-      readBatch(rows),
+      batches.next(),
     ]);
     addedCount += insertedCount;
     batch = nextBatch;

@@ -1,7 +1,7 @@
 // Holding a space costs nothing, so it has tighter limits than other requests.
 
 import { ApiError } from '@voiela/shared';
-import { sql } from 'kysely';
+import { acquireLock } from '../../db/acquireLock';
 import type { Database } from '../../db/database';
 import { consumeInTransaction, type Sender } from '../rateLimits/rateLimiter';
 
@@ -28,9 +28,7 @@ function getHolderKey({ userId, email }: Holder): string {
 
 /** Serializes the holder's bookings until `trx` ends. */
 export async function lockHolder(trx: Database, holder: Holder): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${getHolderKey(holder)}, 0))`.execute(
-    trx
-  );
+  await acquireLock(trx, getHolderKey(holder));
 }
 
 /** Counts one more reservation, or throws. Requires lockHolder. */

@@ -1,9 +1,9 @@
 import type { ServerContext } from '../../../context';
 import { RowError } from '../../imports/errors';
+import { groupIntoBatches } from '../../imports/groupIntoBatches';
 import type { Counts, Reporter } from '../../imports/reporter';
 import { parseRecords } from '../parsing/parseRecords';
 import { readXmlRecords, type XmlElement } from '../parsing/readXmlRecords';
-import { groupIntoBatches } from '../pipeline/groupIntoBatches';
 import {
   buildSourceKey,
   importPlaces,
