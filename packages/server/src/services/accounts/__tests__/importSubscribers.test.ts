@@ -18,6 +18,22 @@ test('a repeated import writes nothing', async () => {
   );
 });
 
+test('locks no row that it leaves unchanged', async () => {
+  const { id, row } = await server.createSubscriber();
+  const { exitCode } = await db.transaction().execute(async trx => {
+    await trx
+      .selectFrom('users')
+      .innerJoin('subscriptions', 'subscriptions.userId', 'users.id')
+      .innerJoin('tags', 'tags.userId', 'users.id')
+      .select('users.id')
+      .where('users.id', '=', id)
+      .forShare()
+      .execute();
+    return importRows(row);
+  });
+  expect(exitCode).toBe(0);
+});
+
 test('names an invalid row and loads the others', async () => {
   const validRow = buildSubscriberRow();
   const { exitCode, output } = await importRows(
