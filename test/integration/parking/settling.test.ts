@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '@voiela/server/src/__tests__/support/fixtures';
 import { listParkingSessions } from '@voiela/server/src/services/parking/sessions';
+import { runWithTagLock } from '@voiela/server/src/services/parking/transitions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@voiela/shared';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { startParkingHarness } from './parkingHarness';
 
 const { server, gateway, createDriver, advanceTime, runSettlingJob } =
@@ -161,6 +163,30 @@ test('a failed entry is no longer tracked after a day without a record', async (
   expect((await server.runOps('stay', 'list')).output).toContain(id);
   await settleAfter(DAY_MS);
   expect((await server.runOps('stay', 'list')).output).not.toContain(id);
+});
+
+test('a deletion waits for an uncommitted entry, and is refused', async () => {
+  const { db, pool } = server.context;
+  const countLockWaits = async () =>
+    (
+      await pool.query(`select from pg_stat_activity
+      where datname = current_database() and wait_event = 'advisory'`)
+    ).rowCount;
+  driver.setBarrierMode('no_car');
+  const { id } = await driver.pressEnter();
+  let deletion;
+  await runWithTagLock(db, driver.tag.id, async trx => {
+    await trx
+      .updateTable('parkingSessions')
+      .set({ state: 'active', failedStep: null, failureReason: null })
+      .where('id', '=', id)
+      .execute();
+    deletion = Promise.resolve(
+      driver.api.post('/me/deletion').send({ currentPassword: PASSWORD })
+    );
+    await vi.waitUntil(countLockWaits, 20_000);
+  });
+  expect((await deletion).body.error.code).toBe('stay_in_progress');
 });
 
 test("the export lists all of the user's sessions, and no other", async () => {

@@ -15,11 +15,13 @@ import {
 } from '../auth/credentials';
 import { revokeCredentials } from '../auth/revokeCredentials';
 import { enqueueSecurityNotice } from '../auth/securityNotices';
+import { lockTagSessions } from '../parking/transitions';
 import { enqueueJob } from '../queue/enqueueJob';
 import { eraseUserReservationData } from '../reservations/userReservationData';
 import { eraseUserSupportData } from '../support/userSupportData';
 import { DELETION_MAIL_JOB } from './customerServiceMail';
 import { deactivateSubscription } from './subscriptionStatus';
+import { listTags } from './tags';
 import type { UserRow } from './users';
 
 /**
@@ -27,6 +29,10 @@ import type { UserRow } from './users';
  * counts until the gateway reports the car absent.
  */
 async function assertNoCarInside(trx: Database, userId: string): Promise<void> {
+  // The locks make a concurrent entry commit first, or see the deletion.
+  for (const tag of await listTags(trx, userId)) {
+    await lockTagSessions(trx, tag.id);
+  }
   const session = await trx
     .selectFrom('parkingSessions')
     .select('id')
