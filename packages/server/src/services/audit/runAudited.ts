@@ -3,6 +3,15 @@ import type { ServerContext } from '../../context';
 import { findUserByEmail } from '../accounts/users';
 import type { Counts } from '../imports/reporter';
 
+function getActorName(): string {
+  try {
+    return process.env.SUDO_USER ?? userInfo().username;
+  } catch {
+    // A container may run under a uid that has no passwd entry.
+    return `uid ${process.getuid?.()}`;
+  }
+}
+
 /** Keeps feed credentials and email addresses out of the audit log. */
 async function redactArgument(
   { db }: ServerContext,
@@ -31,7 +40,7 @@ export async function runAudited(
   const { id } = await context.db
     .insertInto('auditLog')
     .values({
-      actor: process.env.SUDO_USER ?? userInfo().username,
+      actor: getActorName(),
       arguments: await Promise.all(
         args.map(arg => redactArgument(context, arg))
       ),
