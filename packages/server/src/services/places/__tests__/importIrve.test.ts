@@ -45,6 +45,7 @@ describe('import ev', () => {
   test.each([
     ['Wattelia/QXJTRB', 'Wattelia · Rue des Forges'],
     ['Réseau 21/FR*WAT*P21231*A', 'Réseau 21 · Rue des Forges'],
+    ['Wattelia/40', 'Wattelia · Rue des Forges'],
     ['Z2061', 'Wattelia · Rue des Forges'],
     ['', 'Wattelia · Rue des Forges'],
     ['Mairie/Médiathèque', 'Mairie/Médiathèque'],

@@ -2,10 +2,10 @@ import { cleanText } from '../parsing/text';
 
 const DEFAULT_NAME = 'Station de recharge';
 // Roaming platforms name a site "<network>/<id>".
-const QUALIFIED_NAME_PATTERN = /^(.*\S)\/(\S{5,})$/;
+const QUALIFIED_NAME_PATTERN = /^(.*\S)\/(\S+)$/;
 // One word with three digits, or with a digit between two letters.
 const ID_PATTERN = /^(?=(?:\D*\d){3}|.*[a-z]\d+[a-z])[a-z\d*-]+$/i;
-const UPPER_CASE_ID_PATTERN = /^[A-Z\d*]+$/;
+const UPPER_CASE_ID_PATTERN = /^[A-Z\d*]{5,}$/;
 
 /** Returns the network's name if `siteName` is an id, and null if it is a name. */
 function findNetworkOfId(siteName: string, brand: string): string | null {
@@ -28,7 +28,7 @@ export function buildSiteName(
   const network = findNetworkOfId(siteName, brand);
   if (network === null) return siteName;
   const street = address
-    .split(/,|\b\d{5}\b/)
+    .split(/[,[\]]|\b\d{5}\b/)
     .find(part => /\p{L}{3}/u.test(part))
     ?.trim()
     .replace(/^\d\S* (?:(?:bis|ter) )?/i, '');
