@@ -6,8 +6,10 @@ import { parseConfig } from '@voiela/server/src/config/config';
 import { createContext, type ServerContext } from '@voiela/server/src/context';
 import { migrateDatabase } from '@voiela/server/src/db/migrate';
 import { startServer } from '@voiela/server/src/startServer';
+import express from 'express';
 import { createBasemapRouter } from '../basemap/basemapRouter';
 import { loadDemoData } from '../demo/loadDemoData';
+import { scheduleStatusRefresh } from '../demo/places/refreshPlacesDemo';
 import { createRoadsRouter } from '../demo/trips/roadsGeoJson';
 import {
   createBarrierControlRouter,
@@ -21,7 +23,9 @@ import {
 } from '../simulators/partner/partnerControl';
 import { startPartnerSimulator } from '../simulators/partner/startPartnerSimulator';
 import { createControlRouter } from './controlRouter';
-import { startPreviewServer } from './previewServer';
+import { forkModule } from './forkModule';
+import { listenOnLoopback } from './listenOnLoopback';
+import type { PreviewOptions } from './previewProcess';
 import { getRoadsCacheDirectory } from './roadsCache';
 
 interface StackOptions {
@@ -60,29 +64,41 @@ export async function startStack({
     })
   );
 
-  await migrateDatabase(context);
-  await loadDemoData(context);
-  await restoreRunningStays(context, barrierSimulator);
-  await restoreBookings(context, partnerSimulator);
-  const server = await startServer(context);
-  const previewServer = await startPreviewServer({
-    port: webPort,
-    apiUrl,
-    isBuilt: isPreviewBuilt,
-    controlRouters: [
+  const controlServer = await listenOnLoopback(
+    express().use('/dev', express.json({ limit: '5mb' }), [
       createControlRouter(context, inbox),
       createBarrierControlRouter(context, barrierSimulator),
       createRoadsRouter(context),
       createPartnerControlRouter(partnerSimulator),
       createBasemapRouter(context),
-    ],
-  });
+    ])
+  );
+  const previewOptions: PreviewOptions = {
+    port: webPort,
+    apiUrl,
+    controlUrl: controlServer.url,
+    isBuilt: isPreviewBuilt,
+  };
+  const preview = forkModule('previewProcess.ts', [
+    JSON.stringify(previewOptions),
+  ]);
+
+  await migrateDatabase(context);
+  const hasDemoData = await loadDemoData(context);
+  const statusTimer = hasDemoData ? scheduleStatusRefresh(context) : undefined;
+  await restoreRunningStays(context, barrierSimulator);
+  await restoreBookings(context, partnerSimulator);
+  const server = await startServer(context);
+  await preview.waitUntilReady();
+  preview.child.send('api_ready');
 
   return {
     apiUrl,
     previewUrl: `http://localhost:${webPort}`,
     async stop() {
-      await previewServer.close();
+      clearInterval(statusTimer);
+      await preview.stop();
+      await controlServer.stop();
       await server.stop();
       await inbox.stop();
       await barrierSimulator.stop();

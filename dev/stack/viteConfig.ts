@@ -32,6 +32,8 @@ const workletsPlugin = {
         filename,
         babelrc: false,
         configFile: false,
+        // Skips each worklet's source map and stack, which only a phone reads.
+        envName: 'production',
         retainLines: true,
         parserOpts: {
           plugins: filename.endsWith('.ts')
@@ -58,6 +60,8 @@ export const viteConfig: InlineConfig = {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
   },
+  // Transforms these files and their static imports before the first page load.
+  server: { warmup: { clientFiles: ['./**/*.tsx'] } },
   optimizeDeps: {
     rolldownOptions: {
       plugins: [workletsPlugin],

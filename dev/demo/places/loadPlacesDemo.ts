@@ -2,6 +2,7 @@
 
 import { withTempFile } from '@voiela/server/src/__tests__/support/tempFiles';
 import type { ServerContext } from '@voiela/server/src/context';
+import { listTowns } from '@voiela/server/src/services/geocoding/towns/listTowns';
 import { createRandom, type Random } from '../../random';
 import { runImport } from '../runCommand';
 import { buildCarParkFile } from './carParkFile';
@@ -10,7 +11,12 @@ import { importFuelStations } from './fuelFeed';
 import { createFuelStation } from './fuelStations';
 import { buildIrveFile } from './irveFile';
 import { buildOcpiFile, OCPI_TARIFFS_FILE } from './ocpiFile';
-import { generateSites, loadTowns, type Site, type Town } from './sites';
+import {
+  generateSites,
+  MIN_TOWN_POPULATION,
+  type Site,
+  type Town,
+} from './sites';
 
 export const DEMO_SOURCE = 'demo';
 
@@ -42,7 +48,7 @@ export async function loadFuelDemo(
 }
 
 export async function loadPlacesDemo(context: ServerContext): Promise<void> {
-  const towns = await loadTowns();
+  const towns = await listTowns(context.db, MIN_TOWN_POPULATION);
   const random = createRandom(32);
   const sourceOptions = ['--source', DEMO_SOURCE];
   await loadFuelDemo(context, towns);

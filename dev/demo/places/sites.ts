@@ -1,14 +1,12 @@
 // Positions and addresses for generated places, around real towns.
 
-import {
-  loadGeoNamesPlaces,
-  type GeoNamesPlace,
-} from '@voiela/server/src/services/geocoding/towns/geoNames';
+import type { TownSummary } from '@voiela/server/src/services/geocoding/towns/listTowns';
 import { EARTH_RADIUS_M, toRadians, type Coordinates } from '@voiela/shared';
 import type { Random } from '../../random';
 import { isOnLand } from './isOnLand';
 
-const MIN_TOWN_POPULATION = 10_000;
+export const MIN_TOWN_POPULATION = 10_000;
+
 const METRES_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
 const MAX_POSITION_ATTEMPTS = 100;
 
@@ -31,7 +29,7 @@ const STREETS = [
   ['rue de la', 'Manufacture'],
 ] as const;
 
-export type Town = GeoNamesPlace;
+export type Town = Omit<TownSummary, 'code' | 'postcode'>;
 
 export interface Site extends Coordinates {
   /** Unique within one call of generateSites. */
@@ -57,14 +55,6 @@ function pickLandPosition(town: Town, random: Random): Coordinates {
     if (isOnLand(position)) return position;
   }
   return { lat: town.lat, lng: town.lng };
-}
-
-/** Returns the French and Belgian towns of at least 10,000 inhabitants. */
-export async function loadTowns(): Promise<Town[]> {
-  const settlements = await loadGeoNamesPlaces();
-  return settlements.filter(
-    town => town.population >= MIN_TOWN_POPULATION && !town.isNeighborhood
-  );
 }
 
 export function* generateSites(
