@@ -1,6 +1,8 @@
-// A decorative line icon in a theme colour.
+// A decorative line icon in a theme colour. It is memoized, so that a recycled
+// list row does not render its SVGs again.
 
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/theme';
@@ -11,7 +13,7 @@ interface IconProps {
   size?: number;
 }
 
-export default function Icon({
+export default memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 22,
@@ -22,4 +24,4 @@ export default function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={1.8} />
     </View>
   );
-}
+});

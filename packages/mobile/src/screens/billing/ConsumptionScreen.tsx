@@ -1,10 +1,11 @@
 // A month's passages and parking stays, under its total and the 12-month chart.
 
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { Charge } from '@voiela/shared';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Route from 'lucide-react-native/icons/route';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -32,6 +33,19 @@ export default function ConsumptionScreen() {
   const { query, charges, totalCents } = useMonthCharges(month, tagId);
   const refreshProps = usePullToRefresh(refreshConsumption);
 
+  // FlashList renders every mounted row again when `renderItem` changes.
+  const renderCharge = useCallback<ListRenderItem<Charge>>(
+    ({ item }) => (
+      <ChargeRow
+        charge={item}
+        onPress={() =>
+          navigation.navigate('Charge', { month, chargeId: item.id })
+        }
+      />
+    ),
+    [navigation, month]
+  );
+
   return (
     <ScreenFrame
       barActions={
@@ -50,14 +64,7 @@ export default function ConsumptionScreen() {
         keyExtractor={charge => charge.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <ChargeRow
-            charge={item}
-            onPress={() =>
-              navigation.navigate('Charge', { month, chargeId: item.id })
-            }
-          />
-        )}
+        renderItem={renderCharge}
         ListHeaderComponent={
           <View style={styles.header}>
             <AppText role="heading" variant="title">

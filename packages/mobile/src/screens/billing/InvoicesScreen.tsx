@@ -1,8 +1,10 @@
 // The invoices, newest first, each followed by its credit notes.
 
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { Invoice } from '@voiela/shared';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -23,6 +25,19 @@ export default function InvoicesScreen() {
   const refreshProps = usePullToRefresh(query.refetch);
   const { items = [], creditNotes = [] } = query.data ?? {};
 
+  const renderInvoice = useCallback<ListRenderItem<Invoice>>(
+    ({ item }) => (
+      <InvoiceRows
+        invoice={item}
+        creditNotes={creditNotes.filter(note => note.invoiceId === item.id)}
+        onOpen={link =>
+          navigation.navigate('Document', buildDocumentParams(link))
+        }
+      />
+    ),
+    [navigation, creditNotes]
+  );
+
   return (
     <ScreenFrame>
       <FlashList
@@ -31,15 +46,7 @@ export default function InvoicesScreen() {
         keyExtractor={invoice => invoice.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <InvoiceRows
-            invoice={item}
-            creditNotes={creditNotes.filter(note => note.invoiceId === item.id)}
-            onOpen={link =>
-              navigation.navigate('Document', buildDocumentParams(link))
-            }
-          />
-        )}
+        renderItem={renderInvoice}
         ListHeaderComponent={
           <View style={styles.header}>
             <AppText role="heading" variant="title">
