@@ -13,7 +13,6 @@ import {
   PAYMENT_COLUMNS,
   recordPayment,
 } from '../../services/billing/recordPayments';
-import type { ValueParser } from '../../services/imports/csvRow';
 import { parseDate } from '../../services/imports/parseDates';
 import { parseEuroCents, parseText } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
