@@ -111,6 +111,7 @@ describe('position', () => {
       resolvePosition({
         status: 'available',
         position: { lat: 45.764, lng: 4.8357 },
+        accuracyM: 10,
       })
     );
     await screen.findByLabelText('Votre position');

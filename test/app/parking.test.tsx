@@ -49,10 +49,11 @@ async function pressBarrierButton(name: string) {
   await act(async () => fireEvent.press(button));
 }
 
-function setDistance(distanceM: number) {
+function setDistance(distanceM: number, accuracyM = 10) {
   app.device.getPosition.mockResolvedValue({
     status: 'available',
     position: getPositionAt(distanceM),
+    accuracyM,
   });
 }
 
@@ -75,6 +76,12 @@ describe('Enter', () => {
     app.device.getPosition.mockResolvedValue({ status: 'denied' });
     await openEntryScreen();
     await expectDisabledEntry(/Autorisez la localisation/);
+  });
+
+  test('explains an approximate position instead of giving a distance', async () => {
+    setDistance(1400, 2000);
+    await openEntryScreen();
+    await expectDisabledEntry(/connue qu’à 2\skm près/);
   });
 
   test('is disabled for a suspended subscription', async () => {
@@ -179,6 +186,14 @@ describe('a stay that another phone started 90 minutes ago', () => {
     await waitFor(() => expect(app.device.requestConfirmation).toBeCalled());
     await screen.findByRole('button', { name: 'Sortir', disabled: false });
     expect(countPosts('/exit')).toBe(0);
+  });
+
+  test('exits without asking when a distant position is imprecise', async () => {
+    setDistance(2000, 1500);
+    await launchOnSession();
+    await pressBarrierButton('Sortir');
+    await screen.findByText(SUMMARY_TEXT);
+    expect(app.device.requestConfirmation).not.toBeCalled();
   });
 
   test('exits when no position ever arrives', async () => {

@@ -73,6 +73,18 @@ test('a car park shows its height limit', async () => {
   expect(screen.getByText(/^1,90\sm$/)).toBeVisible();
 });
 
+test('restricted access is marked in the list', async () => {
+  const row = await findPlaceRow('ev', {
+    details: { isAccessRestricted: true },
+  });
+  expect(row).toHaveTextContent(/Accès réservé/);
+});
+
+test('restricted access is explained in the detail', async () => {
+  await openPlace('car_park', { details: { isAccessRestricted: true } });
+  expect(screen.getByText(/Accès réservé aux clients/)).toBeVisible();
+});
+
 test('a car wash of unknown type says so', async () => {
   await openPlace('car_wash');
   expect(screen.getByText('Non publié')).toBeVisible();

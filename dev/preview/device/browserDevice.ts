@@ -34,7 +34,7 @@ function getPosition(): Promise<PositionResult> {
   return Promise.resolve(
     typeof position === 'string'
       ? { status: position }
-      : { status: 'available', position }
+      : { status: 'available', position, accuracyM: 10 }
   );
 }
 

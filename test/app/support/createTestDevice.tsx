@@ -61,6 +61,7 @@ export function createTestDevice() {
     getPosition: jest.fn(async () => ({
       status: 'available',
       position: { lat: 45.764, lng: 4.8357 },
+      accuracyM: 10,
     })),
     subscribeToNetwork(listener) {
       networkListeners.add(listener);

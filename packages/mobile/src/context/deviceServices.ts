@@ -50,8 +50,14 @@ export interface PickedFile extends StoredFile {
   sizeBytes: number;
 }
 
+export interface PositionFix {
+  position: Coordinates;
+  /** The radius of uncertainty, including the drift since the fix was taken. */
+  accuracyM: number;
+}
+
 export type PositionResult =
-  | { status: 'available'; position: Coordinates }
+  | ({ status: 'available' } & PositionFix)
   | { status: 'denied' }
   | { status: 'unavailable' };
 

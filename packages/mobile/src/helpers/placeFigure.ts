@@ -146,10 +146,7 @@ function getCarWashFigure(
   return { caption: washTypes.join('\n'), rank: UNKNOWN_RANK };
 }
 
-export function getPlaceFigure(
-  place: Place,
-  context: FigureContext
-): PlaceFigure {
+function getFigureByKind(place: Place, context: FigureContext): PlaceFigure {
   switch (place.kind) {
     case 'fuel':
       return getFuelFigure(place, context);
@@ -162,4 +159,15 @@ export function getPlaceFigure(
     case 'car_wash':
       return getCarWashFigure(place, context);
   }
+}
+
+/** Restricted access replaces any other status, as it can rule the place out. */
+export function getPlaceFigure(
+  place: Place,
+  context: FigureContext
+): PlaceFigure {
+  const figure = getFigureByKind(place, context);
+  if (!place.details.isAccessRestricted) return figure;
+  const label = context.t('places.accessRestricted');
+  return { ...figure, status: { label, tone: 'warning' } };
 }

@@ -7,6 +7,7 @@ import {
   type EntryRefusal,
   type Tag,
 } from '@voiela/shared';
+import { isFixInconclusive } from '../helpers/proximity';
 import { useSubscription } from './useAccount';
 import { useIsOnline } from './useIsOnline';
 import { useLivePosition } from './useLivePosition';
@@ -18,14 +19,16 @@ type EntryBlocker =
   | 'offline'
   | 'locating'
   | 'position_denied'
+  | 'position_imprecise'
   | 'position_unavailable';
 
 export interface EntryEligibility {
   /** Why Enter is disabled, or null if it is enabled. */
   blocker: EntryBlocker | null;
   position: Coordinates | undefined;
-  /** 0 while the position is unknown. */
+  /** Both are 0 while the position is unknown. */
   distanceM: number;
+  accuracyM: number;
 }
 
 export function useEntryEligibility(
@@ -38,8 +41,9 @@ export function useEntryEligibility(
     canPrompt: true,
     intervalMs: POSITION_INTERVAL_MS,
   });
-  const position = result?.status === 'available' ? result.position : undefined;
-  const distanceM = position ? computeDistanceM(position, carPark) : 0;
+  const fix = result?.status === 'available' ? result : undefined;
+  const distanceM = fix ? computeDistanceM(fix.position, carPark) : 0;
+  const isImprecise = fix !== undefined && isFixInconclusive(fix, carPark);
 
   function findBlocker(): EntryBlocker | null {
     if (!tag) return 'tag_not_active';
@@ -48,13 +52,19 @@ export function useEntryEligibility(
       // The server checks it too, so a slow query does not delay the entry.
       subscriptionStatus: subscription?.status ?? 'active',
       tagStatus: tag.status,
-      distanceM,
+      distanceM: isImprecise ? 0 : distanceM,
     });
     if (refusal) return refusal;
     if (!isOnline) return 'offline';
     if (!result) return 'locating';
+    if (isImprecise) return 'position_imprecise';
     return result.status === 'available' ? null : `position_${result.status}`;
   }
 
-  return { blocker: findBlocker(), position, distanceM };
+  return {
+    blocker: findBlocker(),
+    position: fix?.position,
+    distanceM,
+    accuracyM: fix?.accuracyM ?? 0,
+  };
 }

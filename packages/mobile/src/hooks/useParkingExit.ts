@@ -6,11 +6,12 @@ import {
 } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../context/deviceServices';
+import { computeMinDistanceM } from '../helpers/proximity';
 import { queueExit } from '../services/exitQueue';
 import { useFormatters } from './useFormatters';
 import { useLivePosition } from './useLivePosition';
 
-/** Above the entry limit, as positions are imprecise underground. */
+/** Above the entry limit, as a car park's exit can be far from its entrance. */
 const FAR_EXIT_DISTANCE_M = 500;
 const POSITION_INTERVAL_MS = 15 * SECOND_MS;
 /** An exit needs no position, so it waits only this long for one. */
@@ -39,12 +40,12 @@ export function useParkingExit({ id, carPark }: ParkingSession) {
         waitForPositionTimeout(),
       ]));
     if (result?.status !== 'available') return true;
-    const distanceM = computeDistanceM(result.position, carPark);
-    if (distanceM <= FAR_EXIT_DISTANCE_M) return true;
+    if (computeMinDistanceM(result, carPark) <= FAR_EXIT_DISTANCE_M)
+      return true;
     return getDevice().requestConfirmation({
       title: t('parking.farExitTitle'),
       message: t('parking.farExitMessage', {
-        distance: formatDistance(distanceM),
+        distance: formatDistance(computeDistanceM(result.position, carPark)),
       }),
       confirmLabel: t('parking.farExitConfirm'),
       cancelLabel: t('common.cancel'),

@@ -5,13 +5,12 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import type { PositionResult } from '../context/deviceServices';
+import { PRECISE_ACCURACY_M } from '../helpers/proximity';
 import { getLocationAccess } from './locationAccess';
 
 const FIX_TIMEOUT_MS = 6000;
 /** Underground, the last fix is the one from the top of the ramp. */
 const MAX_FIX_AGE_MS = 180_000;
-/** A third of the 300 m within which a car park can be entered. */
-const PRECISE_ERROR_METERS = 100;
 /** How fast a fix loses accuracy with age: the speed of a car in town. */
 const DRIFT_METERS_PER_SECOND = 5;
 
@@ -31,7 +30,11 @@ function toPositionResult(
 ): PositionResult {
   if (!fix) return { status: 'unavailable' };
   const { latitude, longitude } = fix.coords;
-  return { status: 'available', position: { lat: latitude, lng: longitude } };
+  return {
+    status: 'available',
+    position: { lat: latitude, lng: longitude },
+    accuracyM: estimateErrorMeters(fix),
+  };
 }
 
 /** Resolves with the first fix within `maxErrorMeters`, or the best one at the timeout. */
@@ -85,8 +88,7 @@ export async function getPosition({
   try {
     const access = await getLocationAccess(canPrompt);
     if (access === 'denied') return { status: 'denied' };
-    const maxErrorMeters =
-      access === 'precise' ? PRECISE_ERROR_METERS : Infinity;
+    const maxErrorMeters = access === 'precise' ? PRECISE_ACCURACY_M : Infinity;
     pendingResult ??= waitForFix(maxErrorMeters).finally(() => {
       pendingResult = undefined;
     });

@@ -16,7 +16,7 @@ interface EligibilityBannerProps {
 }
 
 export default function EligibilityBanner({
-  eligibility: { blocker, distanceM },
+  eligibility: { blocker, distanceM, accuracyM },
 }: EligibilityBannerProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -41,10 +41,14 @@ export default function EligibilityBanner({
         />
       );
     case 'position_denied':
+    case 'position_imprecise':
       return (
         <Banner
           tone="warning"
-          message={t('parking.entryBlockers.position_denied', { limit })}
+          message={t(`parking.entryBlockers.${blocker}`, {
+            limit,
+            accuracy: formatDistance(accuracyM),
+          })}
           action={{
             label: t('parking.openSettings'),
             onPress: () => void getDevice().openSystemSettings(),

@@ -1,6 +1,8 @@
 // The sections of Place detail, which depend on the kind of place.
 
 import type { Place } from '@voiela/shared';
+import { useTranslation } from 'react-i18next';
+import Banner from '../Banner';
 import CarParkSections from './CarParkSections';
 import CarWashSection from './CarWashSection';
 import EvSections from './EvSections';
@@ -14,9 +16,13 @@ interface PlaceSectionsProps {
 }
 
 export default function PlaceSections({ place }: PlaceSectionsProps) {
-  const { openingHours } = place.details;
+  const { t } = useTranslation();
+  const { openingHours, isAccessRestricted } = place.details;
   return (
     <>
+      {isAccessRestricted && (
+        <Banner tone="warning" message={t('places.accessRestrictedNotice')} />
+      )}
       <PlaceFacts place={place} />
       {place.kind === 'fuel' && <FuelPriceSection details={place.details} />}
       {place.kind === 'ev' && <EvSections place={place} />}

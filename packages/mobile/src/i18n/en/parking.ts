@@ -36,6 +36,8 @@ export const parking = {
     locating: 'Finding your position…',
     position_denied:
       'Allow location to enter: it confirms that you are within {{limit}} of the car park.',
+    position_imprecise:
+      'Your position is only known to within {{accuracy}}. Turn on precise location, or take the tag lane.',
     position_unavailable:
       'Your position was not found. Turn on location, or take the tag lane.',
   },

@@ -5,6 +5,9 @@ export const places = {
   navigate: 'Navigate',
   free: 'Free',
   priceNotPublished: 'Price not published',
+  accessRestricted: 'Restricted access',
+  accessRestrictedNotice:
+    'Access is limited to the site’s customers, residents or season-ticket holders.',
   distanceFromUser: '{{distance}} from you, in a straight line',
   credits: 'Data: {{sources}}',
   destination: {

@@ -37,6 +37,8 @@ export const parking = {
     locating: 'Recherche de votre position…',
     position_denied:
       'Autorisez la localisation pour entrer : elle confirme que vous êtes à moins de {{limit}} du parking.',
+    position_imprecise:
+      'Votre position n’est connue qu’à {{accuracy}} près. Activez la position exacte, ou prenez la voie badge.',
     position_unavailable:
       'Position introuvable. Activez la localisation, ou prenez la voie badge.',
   },

@@ -5,6 +5,9 @@ export const places = {
   navigate: 'Y aller',
   free: 'Gratuit',
   priceNotPublished: 'Prix non publié',
+  accessRestricted: 'Accès réservé',
+  accessRestrictedNotice:
+    'Accès réservé aux clients, résidents ou abonnés du site.',
   distanceFromUser: 'À {{distance}} de vous, à vol d’oiseau',
   credits: 'Données : {{sources}}',
   destination: {

@@ -14,9 +14,10 @@ type WatchEvent =
   { latitude: number; accuracy: number; ageMs?: number } | { code: number };
 
 const watchPosition = Geolocation.watchPosition as jest.Mock;
-const createResult = (lat: number) => ({
+const createResult = (lat: number, accuracyM: number) => ({
   status: 'available',
   position: { lat, lng: 2 },
+  accuracyM,
 });
 
 async function emitEvents(events: WatchEvent[]): Promise<void> {
@@ -53,7 +54,7 @@ test.each([
     jest.mocked(getLocationAccess).mockResolvedValue(access);
     const result = getPosition({ canPrompt: true });
     await emitEvents([{ latitude: 48, accuracy }]);
-    expect(await result).toEqual(createResult(48));
+    expect(await result).toEqual(createResult(48, accuracy));
   }
 );
 
@@ -62,7 +63,7 @@ test('prefers a fresh fix to the cached one', async () => {
     { latitude: 47, accuracy: 5, ageMs: 60_000 },
     { latitude: 48, accuracy: 30 },
   ]);
-  expect(result).toEqual(createResult(48));
+  expect(result).toEqual(createResult(48, 30));
 });
 
 test('prefers a recent satellite fix to a cell tower fix', async () => {
@@ -70,7 +71,7 @@ test('prefers a recent satellite fix to a cell tower fix', async () => {
     { latitude: 47, accuracy: 5, ageMs: 60_000 },
     { latitude: 48, accuracy: 1500 },
   ]);
-  expect(result).toEqual(createResult(47));
+  expect(result).toEqual(createResult(47, 305));
 });
 
 test('ignores a fix older than three minutes', async () => {
@@ -85,7 +86,7 @@ test('keeps watching after a transient error', async () => {
     { code: 2 },
     { latitude: 48, accuracy: 30 },
   ]);
-  expect(result).toEqual(createResult(48));
+  expect(result).toEqual(createResult(48, 30));
 });
 
 test('is denied when the permission is revoked during the watch', async () => {
