@@ -14,16 +14,23 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
+const BABEL_TRANSFORMER = [
+  'babel-jest',
+  { configFile: './packages/mobile/babel.config.js' },
+];
+
 export default {
   preset: '@react-native/jest-preset',
   roots: ['packages/mobile', 'test/app'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // The first match applies. Only Babel strips Flow, builds worklets and hoists jest.mock.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { configFile: './packages/mobile/babel.config.js' },
-    ],
+    'node_modules/@?react-native/(?!Libraries/Renderer/implementations/).*\\.js$':
+      BABEL_TRANSFORMER,
+    'ReanimatedSwipeable\\.js$': BABEL_TRANSFORMER,
+    '(__tests__/.*|setupJest)\\.tsx?$': BABEL_TRANSFORMER,
+    '\\.[jt]sx?$': '<rootDir>/test/app/support/esbuildTransformer.cjs',
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

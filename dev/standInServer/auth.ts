@@ -41,6 +41,12 @@ export function createAuthStandIn() {
     return requireSession(request).subscriber;
   }
 
+  function createSession(subscriber: StandInSubscriber): TokenPair {
+    const tokens = generateTokens();
+    sessions.push({ ...tokens, subscriber });
+    return tokens;
+  }
+
   router.post('/auth/login', (request, response) => {
     const { email, password } = parseInput(loginSchema, request.body);
     const subscriber = subscribers.find(({ user }) => user.email === email);
@@ -51,9 +57,7 @@ export function createAuthStandIn() {
         'email or password is incorrect.'
       );
     }
-    const tokens = generateTokens();
-    sessions.push({ ...tokens, subscriber });
-    response.json({ ...tokens, user: subscriber.user });
+    response.json({ ...createSession(subscriber), user: subscriber.user });
   });
 
   router.post('/auth/refresh', (request, response) => {
@@ -77,6 +81,7 @@ export function createAuthStandIn() {
   return {
     router,
     requireSubscriber,
+    createSession,
     getOptionalUserId: (request: Request) =>
       request.get('authorization') ? requireSubscriber(request).user.id : null,
     createSubscriber(tagCount = 1): StandInSubscriber {

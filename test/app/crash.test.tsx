@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, setUpApp } from './support/setUpApp';
+import { pressButton, setUpApp } from './support/setUpApp';
 
 const CRASH_TITLE = 'Cet écran a rencontré un problème';
 const renderError = new Error('PdfView failed to render.');
@@ -18,9 +18,8 @@ beforeEach(async () => {
 
   const subscriber = app.server.auth.createSubscriber();
   app.server.billing.addInvoice(subscriber);
+  await app.storeSession(subscriber);
   await app.launch();
-  await app.signIn(subscriber);
-  await openTab('Accueil');
   await pressButton(/Dernière facture/);
   await screen.findByText(CRASH_TITLE);
 });

@@ -24,8 +24,8 @@ async function fillVisitorForm() {
 const pressConfirm = () => pressButton(/^Confirmer/);
 
 async function bookAsSubscriber() {
+  await app.storeSession(app.server.auth.createSubscriber());
   await app.launch();
-  await app.signIn(app.server.auth.createSubscriber());
   await openForm();
   await screen.findByText('Autre véhicule');
   await pressConfirm();

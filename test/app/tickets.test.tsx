@@ -153,15 +153,15 @@ describe('a subscriber', () => {
 
   beforeEach(async () => {
     subscriber = app.server.auth.createSubscriber();
+    await app.storeSession(subscriber);
     await app.launch();
-    await app.signIn(subscriber);
     await writeTicket();
   });
 
   test('signs in again and retries after the session expired', async () => {
     await submitOffline();
     app.server.auth.expireSessions();
-    fireEvent.press(screen.getByRole('button', { name: 'Réessayer' }));
+    app.returnToForeground();
     await submitSignInForm(subscriber);
     await retryTicket();
     expect(getServerTickets()).toMatchObject([

@@ -1,8 +1,10 @@
 // Gives each test a stand-in server and a device, and renders the whole app on them.
 
+import { focusManager } from '@tanstack/react-query';
 import {
   act,
-  fireEvent,
+  cleanupAsync,
+  fireEventAsync,
   render,
   screen,
   waitFor,
@@ -13,8 +15,11 @@ import { hideToast } from '@voiela/mobile/src/stores/toastStore';
 import { startStandInServer } from '../../../dev/standInServer/startStandInServer';
 import { createTestDevice } from './createTestDevice';
 
+/** The async act also covers the promises that the press starts. */
 export async function pressByRole(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(
+    await screen.findByRole(role, { name, disabled: false })
+  );
 }
 
 export const pressButton = (name: string | RegExp) =>
@@ -22,7 +27,7 @@ export const pressButton = (name: string | RegExp) =>
 export const openTab = (name: string) => pressByRole('tab', name);
 
 export async function fillField(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function submitSignInForm({ user, password }) {
@@ -37,6 +42,7 @@ function discardMemoryState() {
 }
 
 export function setUpApp() {
+  let clockSpy: jest.SpyInstance | undefined;
   const app = {
     server: undefined as Awaited<ReturnType<typeof startStandInServer>>,
     device: undefined as ReturnType<typeof createTestDevice>,
@@ -48,9 +54,18 @@ export function setUpApp() {
 
     /** Starts the app again with only what it stored on the device. */
     async restart() {
-      screen.unmount();
+      await cleanupAsync();
       discardMemoryState();
       await app.launch();
+    },
+
+    /** Makes the next launch start signed in, which is quicker than the form. */
+    async storeSession(subscriber) {
+      const tokens = app.server.auth.createSession(subscriber);
+      await app.device.secureStorage.setItem(
+        'session',
+        JSON.stringify({ state: { user: subscriber.user, tokens } })
+      );
     },
 
     /** Signs in through the form, and ends on the Account tab. */
@@ -60,6 +75,21 @@ export function setUpApp() {
       await waitFor(() =>
         expect(screen.queryAllByLabelText('Mot de passe').length).toBe(0)
       );
+    },
+
+    /** Moves the phone's clock forward for the rest of the test. No timer fires early. */
+    advanceClock(durationMs: number) {
+      const getTime = Date.now;
+      clockSpy = jest
+        .spyOn(Date, 'now')
+        .mockImplementation(() => getTime() + durationMs);
+    },
+
+    returnToForeground() {
+      act(() => {
+        focusManager.setFocused(false);
+        focusManager.setFocused(true);
+      });
     },
 
     setOffline(isOffline: boolean) {
@@ -73,6 +103,7 @@ export function setUpApp() {
     app.device = createTestDevice();
   });
   afterEach(async () => {
+    clockSpy?.mockRestore();
     discardMemoryState();
     await app.server.stop();
   });

@@ -1,6 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup yields first, which lets a response render outside act.
+afterEach(cleanupAsync);
 
 // Jest has no native layout, so these two libraries get their measurements here.
 jest.mock(

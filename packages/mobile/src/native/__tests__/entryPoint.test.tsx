@@ -22,6 +22,7 @@ jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-blob-util', () =>
   jest.requireActual('./support/blobUtilMock')
 );
+jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () =>
   jest.requireActual('./support/keychainMock')
