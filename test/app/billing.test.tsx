@@ -3,11 +3,13 @@ import { buildDocumentParams } from '@voiela/mobile/src/helpers/billingFiles';
 import { signOut } from '@voiela/mobile/src/services/auth';
 import { downloadFile } from '@voiela/mobile/src/services/downloads';
 import { useSessionStore } from '@voiela/mobile/src/stores/sessionStore';
+import { MINUTE_MS } from '@voiela/shared';
 import {
   openTab,
   pressButton,
   pressByRole,
   setUpApp,
+  submitSignInForm,
 } from './support/setUpApp';
 
 const app = setUpApp();
@@ -22,9 +24,8 @@ beforeEach(() => {
 });
 
 async function openFromHome(...buttonNames: (string | RegExp)[]) {
+  await app.storeSession(subscriber);
   await app.launch();
-  await app.signIn(subscriber);
-  await openTab('Accueil');
   for (const name of buttonNames) await pressButton(name);
 }
 
@@ -39,6 +40,29 @@ test('Home hides the figures once the session has expired', async () => {
   await app.restart();
   await screen.findByRole('button', { name: 'Se reconnecter' });
   expect(screen.queryByText('7,90 €')).toBeNull();
+});
+
+test('Home refreshes its figures when its tab is opened a minute later', async () => {
+  await openFromHome();
+  await screen.findByText('7,90 €');
+  await openTab('Menu');
+  app.server.billing.addPassage(subscriber);
+  app.advanceClock(MINUTE_MS);
+  await openTab('Accueil');
+  expect(await screen.findByText('15,80 €')).toBeVisible();
+});
+
+test("a second user does not see the first one's disputed charge", async () => {
+  await openCharge();
+  await pressButton(/^Contester/);
+  app.server.auth.expireSessions();
+  app.returnToForeground();
+  await submitSignInForm(app.server.auth.createSubscriber());
+  await screen.findByText('Voir ma consommation');
+  expect(
+    screen.queryAllByText(/Valence Nord/, { includeHiddenElements: true })
+      .length
+  ).toBe(0);
 });
 
 describe('Consumption', () => {
@@ -155,8 +179,10 @@ describe('the document viewer', () => {
   test('writes no file when the response arrives after sign-out', async () => {
     await openFromHome();
     const download = downloadFile(buildDocumentParams(invoice).remoteFile);
-    act(() => void useSessionStore.setState({ user: null, tokens: null }));
-    await expect(download).rejects.toThrow('ended during the download');
+    await act(async () => {
+      useSessionStore.setState({ user: null, tokens: null });
+      await expect(download).rejects.toThrow('ended during the download');
+    });
     expect(app.device.files.writeFile).not.toHaveBeenCalled();
   });
 });

@@ -100,6 +100,17 @@ describe('position', () => {
     expect(await screen.findByLabelText('Ville ou adresse')).toBeVisible();
   });
 
+  test('the search starts once location is allowed in the system settings', async () => {
+    addStation('Proche', 1899);
+    const availableResult = await app.device.getPosition();
+    app.device.getPosition.mockResolvedValue({ status: 'denied' });
+    await openFuelMap();
+    await screen.findByText('Saisir une adresse');
+    app.device.getPosition.mockResolvedValue(availableResult);
+    app.returnToForeground();
+    expect(await screen.findByText('Proche')).toBeVisible();
+  });
+
   test('a late position does not replace the chosen destination', async () => {
     let resolvePosition;
     app.device.getPosition.mockReturnValue(
@@ -159,9 +170,8 @@ describe('destination search', () => {
   });
 
   test('signing out removes the searched destinations', async () => {
+    await app.storeSession(app.server.auth.createSubscriber());
     await openFuelMap();
-    await app.signIn(app.server.auth.createSubscriber());
-    await openTab('Carte');
     await selectMarseille();
     await openTab('Menu');
     await pressButton('Se déconnecter');

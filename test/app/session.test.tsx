@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@voiela/mobile/src/services/queryClient';
 import {
   openTab,
   pressButton,
@@ -25,6 +26,17 @@ describe('sign-in', () => {
     subscriber.isLocked = true;
     await submitSignInForm(subscriber);
     expect(await screen.findByText(/Compte verrouillé/)).toBeVisible();
+  });
+
+  test("ignores the keyboard's return key during the request", async () => {
+    app.server.switches.delayMs = 60_000;
+    await submitSignInForm(subscriber);
+    await screen.findByRole('button', { busy: true });
+    await fireEventAsync(
+      screen.getByLabelText('Mot de passe'),
+      'submitEditing'
+    );
+    expect(queryClient.isMutating()).toBe(1);
   });
 
   test('shows the error for no network', async () => {
@@ -73,6 +85,23 @@ describe('a signed-in session', () => {
     expect(
       JSON.stringify([...storage.entries, ...secureStorage.entries])
     ).not.toContain(subscriber.user.id);
+  });
+
+  test("removes the user's files when another signs in after a failed keychain read", async () => {
+    app.device.files.entries.set('invoice.pdf', new Uint8Array());
+    app.device.secureStorage.getItem.mockRejectedValue(new Error('Keystore'));
+    await app.restart();
+    await app.signIn(app.server.auth.createSubscriber());
+    expect(app.device.files.entries.size).toBe(0);
+  });
+
+  test('signs out on the server even if a file cannot be deleted', async () => {
+    app.device.files.deleteAllFiles.mockRejectedValue(new Error('I/O error'));
+    await openTab('Menu');
+    await pressButton('Se déconnecter');
+    await waitFor(() =>
+      expect(app.server.requestLog).toContain('POST /auth/logout')
+    );
   });
 
   test('sends an offline sign-out when the network returns', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
@@ -15,12 +15,6 @@ beforeEach(async () => {
   await openTab('Trajets');
 });
 
-/** Presses a button whose handler updates a store asynchronously. */
-async function pressAndFlush(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function chooseTown(fieldLabel: string, town: string) {
   await fillField(fieldLabel, town);
   await pressButton(new RegExp(`^${town}`));
@@ -34,7 +28,7 @@ async function planTripToParis() {
 
 async function saveTripToParis() {
   await planTripToParis();
-  await pressAndFlush('Enregistrer');
+  await pressButton('Enregistrer');
   await screen.findByText('Enregistré');
 }
 
@@ -42,7 +36,7 @@ async function addVehicle(name: string, consumption = '6') {
   await pressButton('Ajouter un véhicule');
   await fillField('Nom', name);
   await fillField(/^Consommation/, consumption);
-  await pressAndFlush('Enregistrer');
+  await pressButton('Enregistrer');
 }
 
 describe('Plan a trip', () => {
@@ -116,7 +110,7 @@ describe('a saved trip', () => {
     await saveTripToParis();
     await pressButton('Retour');
     await pressButton(/→ Paris/);
-    await pressAndFlush('Supprimer ce trajet');
+    await pressButton('Supprimer ce trajet');
     expect(await screen.findByText(/^Enregistrez un trajet/)).toBeVisible();
   });
 
@@ -124,7 +118,7 @@ describe('a saved trip', () => {
     await planTripToParis();
     await screen.findByText(/de plus/);
     app.device.storage.setItem.mockRejectedValue(new Error('Disk full'));
-    await pressAndFlush('Enregistrer');
+    await pressButton('Enregistrer');
     await screen.findByText(/Enregistrement impossible/);
     expect(screen.queryAllByText('Enregistré')).toHaveLength(0);
   });
@@ -138,11 +132,20 @@ describe('vehicles', () => {
     expect(await screen.findByText(/Saisissez un nombre/)).toBeVisible();
   });
 
+  test('a vehicle whose save failed is not listed', async () => {
+    app.device.storage.setItem.mockRejectedValue(new Error('Disk full'));
+    await addVehicle('Clio');
+    await screen.findByText(/Enregistrement impossible/);
+    await pressButton('Retour');
+    await screen.findByText('Ajouter un véhicule');
+    expect(screen.queryAllByText('Clio')).toHaveLength(0);
+  });
+
   test('deleting the default vehicle makes another the default', async () => {
     await addVehicle('Clio');
     await addVehicle('Kangoo');
     await pressButton(/^Clio/);
-    await pressAndFlush('Supprimer ce véhicule');
+    await pressButton('Supprimer ce véhicule');
     await waitFor(() =>
       expect(screen.getByRole('button', { name: /^Kangoo/ })).toHaveTextContent(
         /Par défaut/

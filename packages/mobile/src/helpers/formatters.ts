@@ -10,7 +10,7 @@ import {
 /** An ISO instant, a YYYY-MM-DD date, a YYYY-MM month, a timestamp or a Date. */
 type DateInput = string | number | Date;
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(Math.round(totalMinutes) / 60);

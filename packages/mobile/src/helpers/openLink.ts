@@ -8,3 +8,7 @@ export function openLink(url: string): void {
     .openUrl(url)
     .catch(() => showToast(t('common.cannotOpenLink')));
 }
+
+export function dialPhoneNumber(phoneNumber: string): void {
+  openLink(`tel:${phoneNumber}`);
+}

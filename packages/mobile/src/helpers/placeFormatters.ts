@@ -6,7 +6,7 @@ import {
   type Language,
 } from '@voiela/shared';
 import type { TFunction } from 'i18next';
-import type { Formatters } from './formatters';
+import { NO_BREAK_SPACE, type Formatters } from './formatters';
 
 export interface PlaceFormatContext extends Formatters {
   t: TFunction;
@@ -17,8 +17,6 @@ export interface PlaceStatus {
   label: string;
   tone: 'success' | 'warning' | 'error' | 'secondary';
 }
-
-const NO_BREAK_SPACE = '\u00a0';
 
 function addCurrency(decimal: string, currency: string, language: Language) {
   if (language === 'en' && currency === 'EUR') return `€${decimal}`;

@@ -1,7 +1,7 @@
 // Measures the age of a button press so that no clock change reduces it.
 
 import { DAY_MS, SECOND_MS } from '@voiela/shared';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 
 // React Native provides this global, but its types do not declare it.
 declare const performance: { now: () => number };
@@ -22,7 +22,7 @@ export interface PressTime {
 }
 
 export function readClocks(clockOffsetMs: number): PressTime {
-  launchId ??= generateUuid();
+  launchId ??= createUuid();
   return {
     wallClockMs: Date.now(),
     clockOffsetMs,

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CarParkPlace, Tag } from '@voiela/shared';
 import { useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { sendEntry } from '../services/parkingSync';
 import { useEntryEligibility } from './useEntryEligibility';
 import { useCurrentSessions, useTrackedSession } from './useParkingSessions';
@@ -33,7 +33,7 @@ export function useParkingEntry(carPark: CarParkPlace, tags: Tag[]) {
   function pressEnter(): void {
     const { position } = eligibility;
     if (!selectedTag || !position) return;
-    const id = generateUuid();
+    const id = createUuid();
     selectTag(selectedTag.id);
     setAttemptIds(ids => [...ids, id]);
     mutation.mutate({ id, tag: selectedTag, carPark, position });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SECOND_MS, type ParkingSession } from '@voiela/shared';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { measureStay } from '../helpers/parkingDisplay';
 import {
   findTrackedSession,
@@ -9,6 +9,7 @@ import {
   useParkingStore,
   type TrackedSession,
 } from '../stores/parkingStore';
+import { useCurrentTime } from './useCurrentTime';
 
 export function useCurrentSessions(): TrackedSession[] {
   return useParkingStore(state => state.trackedSessions).filter(
@@ -25,17 +26,8 @@ export function useTrackedSession(sessionId: string | undefined) {
 /** The stay's duration and cost by the server's clock, updated every second. */
 export function useStayMeter(session: ParkingSession) {
   const clockOffsetMs = useParkingStore(state => state.clockOffsetMs);
-  const [phoneTimeMs, setPhoneTimeMs] = useState(Date.now);
   const isRunning = useIsFocused() && session.endedAt === null;
-
-  useEffect(() => {
-    if (!isRunning) return;
-    const updateTime = () => setPhoneTimeMs(Date.now());
-    updateTime();
-    const timer = setInterval(updateTime, SECOND_MS);
-    return () => clearInterval(timer);
-  }, [isRunning]);
-
+  const phoneTimeMs = useCurrentTime(SECOND_MS, isRunning);
   return measureStay(session, phoneTimeMs + clockOffsetMs);
 }
 

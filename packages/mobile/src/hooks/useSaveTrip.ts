@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LabeledPosition, TripPlan } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { simplifyRoute } from '../helpers/routeShapes';
 import {
   saveTrip,
@@ -58,7 +58,7 @@ export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
   const mutation = useMutation({
     mutationFn: () =>
       saveTrip({
-        id: storedTrip?.id ?? generateUuid(),
+        id: storedTrip?.id ?? createUuid(),
         savedAt: new Date().toISOString(),
         vehicleId,
         legs: [toStoredLeg(outboundLeg), ...returnLegs.map(toStoredLeg)],

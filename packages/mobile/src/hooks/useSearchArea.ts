@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import {
   DEFAULT_SEARCH_RADIUS_M,
   MAX_SEARCH_RADIUS_M,
@@ -13,13 +12,12 @@ import {
   getBoundsRadiusM,
 } from '../helpers/mapBounds';
 import type { SearchArea } from '../helpers/placeSearch';
-import { useSessionStore } from '../stores/sessionStore';
 import { usePosition } from './usePosition';
+import { useUserChangeListener } from './useUserChangeListener';
 
 /** Where Map search looks: near the user at first, then a destination or the map's view. */
 export function useSearchArea() {
-  const { position, requestPosition } = usePosition();
-  const positionRequest = useMutation({ mutationFn: requestPosition });
+  const { position, positionRequest, positionFailure } = usePosition();
   const [area, setArea] = useState<SearchArea>();
   const [visibleBounds, setVisibleBounds] = useState(COUNTRY_BOUNDS);
   const [hasUserMovedMap, setHasUserMovedMap] = useState(false);
@@ -45,28 +43,19 @@ export function useSearchArea() {
   }
 
   const startFirstSearch = useEffectEvent(() => searchNearUser());
-  const needsFirstSearch = useIsFocused() && !area && positionRequest.isIdle;
+  const needsFirstSearch =
+    useIsFocused() && !area && !positionRequest.isPending && !positionFailure;
   useEffect(() => {
     if (needsFirstSearch) startFirstSearch();
   }, [needsFirstSearch]);
 
   // A searched address is personal, so it goes when its user signs out.
-  const clearArea = useEffectEvent(() => changeArea(undefined));
-  useEffect(
-    () =>
-      useSessionStore.subscribe(({ user }, { user: previousUser }) => {
-        if (previousUser && previousUser.id !== user?.id) clearArea();
-      }),
-    []
-  );
+  useUserChangeListener(() => changeArea(undefined));
 
-  const positionStatus = positionRequest.data?.status;
   return {
     area,
     position,
-    /** Why the last "Near me" found no position. */
-    positionFailure:
-      positionStatus === 'available' ? undefined : positionStatus,
+    positionFailure,
     isLocating: positionRequest.isPending,
     visibleBounds,
     hasUserMovedMap,

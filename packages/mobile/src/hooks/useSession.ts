@@ -1,5 +1,8 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
+import { loginSchema } from '@voiela/shared';
 import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../context/deviceServices';
 import { openLink } from '../helpers/openLink';
@@ -12,6 +15,7 @@ import {
 } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { PROFILE_QUERY_KEY } from './useAccount';
+import { useFormSubmission } from './useFormSubmission';
 import { useIsOnline } from './useIsOnline';
 import { setUserQueryData } from './useUserQuery';
 
@@ -19,11 +23,17 @@ export function useSessionStatus(): SessionStatus {
   return useSessionStore(selectSessionStatus);
 }
 
-export function useSignIn() {
-  return useMutation({
-    mutationFn: signIn,
-    onSuccess: user => setUserQueryData(user.id, PROFILE_QUERY_KEY, user),
+export function useSignInForm() {
+  const lastEmail = useSessionStore(state => state.user?.email ?? '');
+  const form = useForm({
+    resolver: yupResolver(loginSchema),
+    defaultValues: { email: lastEmail, password: '' },
   });
+  const submission = useFormSubmission(form, async credentials => {
+    const user = await signIn(credentials);
+    setUserQueryData(user.id, PROFILE_QUERY_KEY, user);
+  });
+  return { control: form.control, setFocus: form.setFocus, submission };
 }
 
 /** Asks for confirmation, then signs out. */

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Coordinates, LabeledPosition } from '@voiela/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,7 @@ type Endpoints = Partial<Record<EndpointName, LabeledPosition>>;
 /** A trip's two ends, and the one being edited. The origin starts as the user's position. */
 export function useTripEndpoints(initialEndpoints?: Endpoints) {
   const { t } = useTranslation();
-  const { position, requestPosition } = usePosition();
-  const positionRequest = useMutation({ mutationFn: requestPosition });
+  const { position, positionRequest, positionFailure } = usePosition();
   const [chosenEndpoints, setChosenEndpoints] = useState(initialEndpoints);
   const [editedName, setEditedName] = useState<EndpointName>();
 
@@ -52,15 +50,13 @@ export function useTripEndpoints(initialEndpoints?: Endpoints) {
     });
   }
 
-  const positionStatus = positionRequest.data?.status;
   return {
     origin,
     destination,
     startsAtUserPosition: origin?.label === positionLabel,
     editedName,
     isLocating: positionRequest.isPending,
-    positionFailure:
-      positionStatus === 'available' ? undefined : positionStatus,
+    positionFailure,
     editEndpoint,
     selectEndpoint,
     selectUserPosition,

@@ -6,16 +6,18 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { QUERY_STALE_TIME_MS } from '../config/timeouts';
 import { buildUserQueryKey, queryClient } from '../services/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryPersistence';
 import {
+  getCurrentUserId,
   selectSessionStatus,
   selectUserId,
   useSessionStore,
 } from '../stores/sessionStore';
 
 function buildCurrentUserKey(key: QueryKey): QueryKey {
-  return buildUserQueryKey(selectUserId(useSessionStore.getState()), key);
+  return buildUserQueryKey(getCurrentUserId(), key);
 }
 
 export function useUserQuery<Data>({
@@ -40,13 +42,25 @@ export function invalidateUserQueries(keyPrefix: QueryKey): Promise<void> {
   });
 }
 
+/** Refetches the current user's mounted queries that have no recent response. */
+export function refetchStaleUserQueries(): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      queryKey: buildCurrentUserKey([]),
+      type: 'active',
+      predicate: query => query.isStaleByTime(QUERY_STALE_TIME_MS),
+    },
+    { cancelRefetch: false }
+  );
+}
+
 /** Caches a mutation's response, unless `userId` has signed out meanwhile. */
 export function setUserQueryData(
   userId: string | null,
   key: QueryKey,
   data: unknown
 ): void {
-  if (userId !== selectUserId(useSessionStore.getState())) return;
+  if (userId !== getCurrentUserId()) return;
   const queryKey = buildUserQueryKey(userId, key);
   queryClient
     .getQueryCache()

@@ -4,7 +4,7 @@ import { vehicleSchema, type Vehicle } from '@voiela/shared';
 import { useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { getDevice } from '../context/deviceServices';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormatters } from './useFormatters';
@@ -31,7 +31,7 @@ export function useVehicleForm(vehicleId: string | undefined) {
   const { control, handleSubmit, formState, getValues } = useForm({
     resolver,
     defaultValues: {
-      id: generateUuid(),
+      id: createUuid(),
       name: '',
       vehicleClass: 1,
       fuel: 'petrol',

@@ -3,10 +3,14 @@
 import {
   createStaticNavigation,
   DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+  type ParamListBase,
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '../context/ThemeContext';
+import { useUserChangeListener } from '../hooks/useUserChangeListener';
 import { ACCOUNTS_SCREENS } from './accountsScreens';
 import { BILLING_SCREENS } from './billingScreens';
 import { MENU_SCREENS } from './menuScreens';
@@ -48,12 +52,22 @@ const Navigation = createStaticNavigation(RootStack);
 
 export default function AppNavigator() {
   const { colors, colorScheme } = useTheme();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  // Route params hold the previous user's data, such as a disputed charge.
+  useUserChangeListener(() =>
+    navigationRef.dispatch(StackActions.popTo('Tabs'))
+  );
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
     colors: { ...DefaultTheme.colors, background: colors.page },
   };
   return (
-    <Navigation theme={navigationTheme} documentTitle={{ enabled: false }} />
+    <Navigation
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    />
   );
 }

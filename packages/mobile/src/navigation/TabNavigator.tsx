@@ -1,6 +1,7 @@
 // The five bottom tabs.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { refetchStaleUserQueries } from '../hooks/useUserQuery';
 import AccountScreen from '../screens/account/AccountScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import MapSearchScreen from '../screens/map/MapSearchScreen';
@@ -13,6 +14,8 @@ export const TabNavigator = createBottomTabNavigator({
   tabBar: props => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screenLayout: renderPublicLayout,
+  // Tabs stay mounted, so returning to one refetches nothing by itself.
+  screenListeners: { focus: () => void refetchStaleUserQueries() },
   screens: {
     Home: HomeScreen,
     Map: MapSearchScreen,

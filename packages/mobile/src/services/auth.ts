@@ -1,7 +1,8 @@
 import type { LoginRequest, LoginResponse } from '@voiela/shared';
 import { getDevice } from '../context/deviceServices';
+import { useDataOwnerStore } from '../stores/dataOwnerStore';
 import { USER_STORES } from '../stores/persistedStores';
-import { useSessionStore } from '../stores/sessionStore';
+import { getCurrentUserId, useSessionStore } from '../stores/sessionStore';
 import { clearQueryCache } from './queryPersistence';
 import { executeRequest } from './transport';
 
@@ -22,12 +23,17 @@ export async function signIn(
       url: '/auth/login',
       data: credentials,
     });
-  const previousUser = useSessionStore.getState().user;
-  if (previousUser && previousUser.id !== user.id) await clearUserData();
-  await useSessionStore.saveState({
-    user: { id: user.id, email: user.email },
-    tokens: { accessToken, refreshToken },
-  });
+  const ownerId = getCurrentUserId() ?? useDataOwnerStore.getState().userId;
+  if (ownerId !== null && ownerId !== user.id) await clearUserData();
+  // A session that cannot be stored is still valid until the app is closed.
+  await Promise.all([
+    useDataOwnerStore.resetState({ userId: user.id }),
+    useSessionStore.resetState({
+      user: { id: user.id, email: user.email },
+      tokens: { accessToken, refreshToken },
+      tokensToRevoke: useSessionStore.getState().tokensToRevoke,
+    }),
+  ]).catch(getDevice().reportError);
   return user;
 }
 
@@ -53,14 +59,11 @@ export async function revokePendingTokens(): Promise<void> {
 export async function signOut(): Promise<void> {
   const { tokens, tokensToRevoke } = useSessionStore.getState();
   await Promise.all([
-    useSessionStore.saveState({
-      user: null,
-      tokens: null,
+    useSessionStore.resetState({
       tokensToRevoke: tokens
         ? [...tokensToRevoke, tokens.refreshToken]
         : tokensToRevoke,
     }),
     clearUserData(),
-  ]);
-  void revokePendingTokens();
+  ]).finally(() => void revokePendingTokens());
 }

@@ -2,7 +2,7 @@
 
 import { ApiError, MINUTE_MS } from '@voiela/shared';
 import { getDevice, type StoredFile } from '../context/deviceServices';
-import { selectUserId, useSessionStore } from '../stores/sessionStore';
+import { getCurrentUserId } from '../stores/sessionStore';
 import { sendRequest } from './http';
 
 const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
@@ -16,17 +16,13 @@ export interface RemoteFile {
   mimeType: string;
 }
 
-function getUserId(): string | null {
-  return selectUserId(useSessionStore.getState());
-}
-
 /** A download that ends after its user has signed out leaves no file. */
 export async function downloadFile(
   remoteFile: RemoteFile
 ): Promise<StoredFile> {
   const { url, params, mimeType } = remoteFile;
   const { files } = getDevice();
-  const ownerId = getUserId();
+  const ownerId = getCurrentUserId();
   const path = `downloads/${ownerId}/${remoteFile.path}`;
   const content = await sendRequest<ArrayBuffer>({
     url,
@@ -35,10 +31,10 @@ export async function downloadFile(
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
 
-  if (getUserId() === ownerId)
+  if (getCurrentUserId() === ownerId)
     await files.writeFile(path, new Uint8Array(content));
   // Checked again, because a sign-out can also happen during the write.
-  if (getUserId() !== ownerId) {
+  if (getCurrentUserId() !== ownerId) {
     await files.deleteFile(path);
     throw new ApiError(
       'unauthorized',

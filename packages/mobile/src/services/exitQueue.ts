@@ -1,7 +1,7 @@
 // Exits are written to disk, then sent until the server answers.
 
 import { hasErrorCode } from '@voiela/shared';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { isTransientError } from '../helpers/errors';
 import { computePressAgeSeconds } from '../helpers/pressAge';
 import {
@@ -10,9 +10,9 @@ import {
   useParkingStore,
   type QueuedExit,
 } from '../stores/parkingStore';
+import { getCurrentUserId } from '../stores/sessionStore';
 import { postExit } from './parking';
 import {
-  getCurrentUserId,
   getPressTime,
   saveUserSession,
   synchronizeSessions,
@@ -69,7 +69,7 @@ async function sendExit(
 export async function queueExit(sessionId: string): Promise<void> {
   const userId = getCurrentUserId();
   if (userId === null) return;
-  const queuedExit = { ...getPressTime(), id: generateUuid(), userId };
+  const queuedExit = { ...getPressTime(), id: createUuid(), userId };
   await sendExit(sessionId, queuedExit, () =>
     updateTrackedSession(sessionId, { queuedExit, isExitExpired: false })
   );

@@ -6,14 +6,19 @@ import { getDevice } from '../context/deviceServices';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
 import { executeRequest } from './transport';
 
-const pendingRefreshByTokens = new Map<TokenPair, Promise<void>>();
+const pendingRefreshByToken = new Map<string, Promise<void>>();
+
+/** Compares by value, as the store is loaded again when Android recreates the activity. */
+function isCurrentPair({ refreshToken }: TokenPair): boolean {
+  return useSessionStore.getState().tokens?.refreshToken === refreshToken;
+}
 
 /** Does nothing if the session has changed, so a late response cannot revive it. */
 async function replaceTokens(
   oldTokens: TokenPair,
   tokens: TokenPair | null
 ): Promise<void> {
-  if (useSessionStore.getState().tokens !== oldTokens) return;
+  if (!isCurrentPair(oldTokens)) return;
   await useSessionStore.saveState({ tokens }).catch(getDevice().reportError);
 }
 
@@ -34,10 +39,13 @@ async function requestRefresh(tokens: TokenPair): Promise<void> {
 
 /** Concurrent callers share one request. */
 function refreshTokens(tokens: TokenPair): Promise<void> {
+  const { refreshToken } = tokens;
   const pendingRefresh =
-    pendingRefreshByTokens.get(tokens) ??
-    requestRefresh(tokens).finally(() => pendingRefreshByTokens.delete(tokens));
-  pendingRefreshByTokens.set(tokens, pendingRefresh);
+    pendingRefreshByToken.get(refreshToken) ??
+    requestRefresh(tokens).finally(() =>
+      pendingRefreshByToken.delete(refreshToken)
+    );
+  pendingRefreshByToken.set(refreshToken, pendingRefresh);
   return pendingRefresh;
 }
 
@@ -67,7 +75,7 @@ export async function sendRequest<Body>(
     if (!hasErrorCode(error, 'unauthorized')) throw error;
   }
 
-  if (useSessionStore.getState().tokens === session.tokens) {
+  if (isCurrentPair(session.tokens)) {
     await refreshTokens(session.tokens);
   }
   const newSession = useSessionStore.getState();

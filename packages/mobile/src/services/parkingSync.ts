@@ -10,6 +10,7 @@ import {
   type ParkingSession,
   type Tag,
 } from '@voiela/shared';
+import { REQUEST_TIMEOUT_MS } from '../config/timeouts';
 import { isTransientError } from '../helpers/errors';
 import {
   computePressAgeSeconds,
@@ -24,7 +25,7 @@ import {
   updateTrackedSession,
   useParkingStore,
 } from '../stores/parkingStore';
-import { selectUserId, useSessionStore } from '../stores/sessionStore';
+import { getCurrentUserId } from '../stores/sessionStore';
 import { fetchCurrentSessions, fetchSession, postEntry } from './parking';
 
 const entryIdsInFlight = new Set<string>();
@@ -34,10 +35,6 @@ export interface EntryPress {
   tag: Tag;
   carPark: CarParkPlace;
   position: Coordinates;
-}
-
-export function getCurrentUserId(): string | null {
-  return selectUserId(useSessionStore.getState());
 }
 
 export function getPressTime(): PressTime {
@@ -78,9 +75,21 @@ async function refreshSession(sessionId: string): Promise<void> {
   }
 }
 
+/** A response that waited for a suspended app holds an old `serverTime`, which is ignored. */
+async function saveClockOffset(
+  serverTime: string,
+  requestTimeMs: number
+): Promise<void> {
+  if (Date.now() - requestTimeMs > REQUEST_TIMEOUT_MS) return;
+  await saveParkingState({
+    clockOffsetMs: Date.parse(serverTime) - Date.now(),
+  });
+}
+
 /** Stores the unsettled sessions, the outcome of the others and the clock offset. */
 export async function synchronizeSessions(): Promise<void> {
   const userId = getCurrentUserId();
+  const requestTimeMs = Date.now();
   const { items, serverTime } = await fetchCurrentSessions();
   if (userId !== getCurrentUserId()) return;
 
@@ -91,7 +100,7 @@ export async function synchronizeSessions(): Promise<void> {
     .map(({ session }) => session.id)
     .filter(id => !listedIds.has(id) && !entryIdsInFlight.has(id));
   await Promise.all([
-    saveParkingState({ clockOffsetMs: Date.parse(serverTime) - Date.now() }),
+    saveClockOffset(serverTime, requestTimeMs),
     ...items.map(saveSession),
     ...unlistedIds.map(refreshSession),
   ]);

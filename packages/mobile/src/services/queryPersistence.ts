@@ -3,7 +3,7 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
 import * as yup from 'yup';
 import { getDevice } from '../context/deviceServices';
-import { selectUserId, useSessionStore } from '../stores/sessionStore';
+import { getCurrentUserId } from '../stores/sessionStore';
 import {
   COMMON_QUERY_SCOPE,
   isReadableByUser,
@@ -55,7 +55,7 @@ async function readStoredQuery(storageKey: string) {
 
 /** Restores the newest valid entries of the current user, and deletes the rest. */
 export async function restoreQueries(): Promise<void> {
-  const userId = selectUserId(useSessionStore.getState());
+  const userId = getCurrentUserId();
   const storageKeys = await listStorageKeys();
   const queries = (await Promise.all(storageKeys.map(readStoredQuery)))
     .filter(query => query !== null)
@@ -101,7 +101,7 @@ export async function clearQueryCache(): Promise<void> {
     .findAll({ queryKey: [COMMON_QUERY_SCOPE] });
   const predicate = (query: Query) => !commonQueries.includes(query);
   queryClient.removeQueries({ type: 'inactive', predicate });
-  const userId = selectUserId(useSessionStore.getState());
+  const userId = getCurrentUserId();
   queryClient.removeQueries({
     predicate: query => !isReadableByUser(query.queryKey, userId),
   });

@@ -2,8 +2,7 @@
 
 import * as yup from 'yup';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { getDevice, type KeyValueStorage } from '../context/deviceServices';
+import { getDevice } from '../context/deviceServices';
 
 type FieldSchemas<State> = Record<keyof State, yup.Schema>;
 
@@ -20,8 +19,11 @@ interface PersistedStoreOptions<State> {
 interface PersistedStoreMethods<State> {
   /** Updates the state at once. Resolves when it is on disk, else rejects. */
   saveState: (changes: Partial<State>) => Promise<void>;
+  /** Like `saveState`, but undoes `changes` if the write fails. */
+  saveStateOrRevert: (changes: Partial<State>) => Promise<void>;
   loadState: () => Promise<void>;
-  resetState: () => Promise<void>;
+  /** Replaces whatever is stored with the initial state and `changes`. */
+  resetState: (changes?: Partial<State>) => Promise<void>;
 }
 
 /** Creates a list schema that drops invalid items and keeps the others. */
@@ -30,6 +32,14 @@ export function createStoredListSchema(itemSchema: yup.Schema) {
     .array()
     .compact(item => !itemSchema.isValidSync(item, { strict: true }))
     .required();
+}
+
+function parseStoredState(json: string | null): unknown {
+  try {
+    return (JSON.parse(json ?? '{}') as { state?: unknown }).state;
+  } catch {
+    return undefined;
+  }
 }
 
 function pickValidFields<State>(
@@ -49,17 +59,6 @@ function pickValidFields<State>(
   return Object.fromEntries(entries) as Partial<State>;
 }
 
-// Stores are created at import time, before the device services are set.
-function createLazyStorage(isSecure: boolean): KeyValueStorage {
-  const getStorage = () =>
-    isSecure ? getDevice().secureStorage : getDevice().storage;
-  return {
-    getItem: key => getStorage().getItem(key),
-    setItem: (key, value) => getStorage().setItem(key, value),
-    removeItem: key => getStorage().removeItem(key),
-  };
-}
-
 export function createPersistedStore<State extends object>({
   name,
   initialState,
@@ -67,25 +66,74 @@ export function createPersistedStore<State extends object>({
   isSecure = false,
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> &
   PersistedStoreMethods<State> {
-  const useStore = create<State>()(
-    persist(() => initialState, {
+  const useStore = create<State>(() => initialState);
+  const getStorage = () =>
+    isSecure ? getDevice().secureStorage : getDevice().storage;
+  let hasLoadFailed = false;
+
+  function applyStoredEntry(json: string | null): void {
+    hasLoadFailed = false;
+    useStore.setState({
+      ...initialState,
+      ...pickValidFields(parseStoredState(json), fieldSchemas),
+    });
+  }
+
+  async function loadState(): Promise<void> {
+    try {
+      applyStoredEntry(await getStorage().getItem(name));
+    } catch (error) {
+      hasLoadFailed = true;
+      useStore.setState(initialState);
+      getDevice().reportError(error);
+    }
+  }
+
+  /**
+   * A change made without the stored state must not overwrite it. An entry that
+   * fails to be read again is replaced, as its decryption key may be gone for good.
+   */
+  async function recoverStoredEntry(): Promise<void> {
+    const json = await getStorage()
+      .getItem(name)
+      .catch(() => null);
+    if (json === null) return;
+    if (hasLoadFailed) applyStoredEntry(json);
+    throw new Error(`Store "${name}" was not loaded when it was changed.`);
+  }
+
+  async function saveState(changes: Partial<State>): Promise<void> {
+    useStore.setState(changes);
+    if (hasLoadFailed) await recoverStoredEntry();
+    hasLoadFailed = false;
+    await getStorage().setItem(
       name,
-      skipHydration: true,
-      storage: createJSONStorage(() => createLazyStorage(isSecure)),
-      merge: storedState => ({
-        ...initialState,
-        ...pickValidFields(storedState, fieldSchemas),
-      }),
-    })
-  );
-  const methods: PersistedStoreMethods<State> = {
-    async saveState(changes) {
-      await useStore.setState(changes);
-    },
-    async loadState() {
-      await useStore.persist.rehydrate();
-    },
-    resetState: () => methods.saveState(initialState),
-  };
-  return Object.assign(useStore, methods);
+      JSON.stringify({ state: useStore.getState() })
+    );
+  }
+
+  async function saveStateOrRevert(changes: Partial<State>): Promise<void> {
+    const previousState = useStore.getState();
+    const write = saveState(changes);
+    const changedState = useStore.getState();
+    try {
+      await write;
+    } catch (error) {
+      if (useStore.getState() === changedState)
+        useStore.setState(previousState);
+      throw error;
+    }
+  }
+
+  function resetState(changes?: Partial<State>): Promise<void> {
+    hasLoadFailed = false;
+    return saveState({ ...initialState, ...changes });
+  }
+
+  return Object.assign(useStore, {
+    saveState,
+    saveStateOrRevert,
+    loadState,
+    resetState,
+  });
 }

@@ -1,5 +1,6 @@
 // Every persisted store. Each is loaded before the first screen is shown.
 
+import { useDataOwnerStore } from './dataOwnerStore';
 import { useParkingStore } from './parkingStore';
 import { useRecentSearchesStore } from './recentSearchesStore';
 import {
@@ -32,4 +33,6 @@ export const USER_STORES: PersistedStore[] = [
   useAccountReservationsStore,
   useSupportStore,
   useRecentSearchesStore,
+  // Last, so that it outlives the data if the app is killed during a reset.
+  useDataOwnerStore,
 ];

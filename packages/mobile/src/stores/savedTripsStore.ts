@@ -59,15 +59,8 @@ export const useSavedTripsStore = createPersistedStore<{ trips: SavedTrip[] }>({
   fieldSchemas: { trips: createStoredListSchema(savedTripSchema) },
 });
 
-/** Restores the list if the write fails, so that it shows only what is stored. */
-async function saveTrips(trips: SavedTrip[]): Promise<void> {
-  const previousState = useSavedTripsStore.getState();
-  try {
-    await useSavedTripsStore.saveState({ trips });
-  } catch (error) {
-    useSavedTripsStore.saveState(previousState).catch(() => {});
-    throw error;
-  }
+function saveTrips(trips: SavedTrip[]): Promise<void> {
+  return useSavedTripsStore.saveStateOrRevert({ trips });
 }
 
 function listTripsExcept(tripId: string): SavedTrip[] {

@@ -40,6 +40,11 @@ export function selectUserId({ user }: SessionState): string | null {
   return user?.id ?? null;
 }
 
+/** Returns null for a visitor only. */
+export function getCurrentUserId(): string | null {
+  return selectUserId(useSessionStore.getState());
+}
+
 /** Returns null for a visitor, and for an expired session. */
 export function getSignedInUserId(): string | null {
   const { user, tokens } = useSessionStore.getState();

@@ -20,7 +20,7 @@ function saveVehicles(
   vehicles: Vehicle[],
   defaultId = findDefaultVehicle(vehicles)?.id
 ): Promise<void> {
-  return useVehiclesStore.saveState({
+  return useVehiclesStore.saveStateOrRevert({
     vehicles: vehicles.map(vehicle => ({
       ...vehicle,
       isDefault: vehicle.id === defaultId,

@@ -1,9 +1,6 @@
 // The sign-in form, with its screen frame.
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { loginSchema } from '@voiela/shared';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -14,41 +11,30 @@ import {
 import {
   useOpenForgotPassword,
   useSessionStatus,
-  useSignIn,
+  useSignInForm,
 } from '../../hooks/useSession';
-import { useSessionStore } from '../../stores/sessionStore';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
-import ErrorBanner from '../ErrorBanner';
 import FormField from '../FormField';
 import Screen from '../Screen';
+import SubmitFooter from './SubmitFooter';
 
 export default function SignInForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isExpired = useSessionStatus() === 'expired';
-  const lastEmail = useSessionStore(state => state.user?.email ?? '');
-  const signIn = useSignIn();
   const openForgotPassword = useOpenForgotPassword();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: yupResolver(loginSchema),
-    defaultValues: { email: lastEmail, password: '' },
-  });
-  const submitForm = () => void handleSubmit(values => signIn.mutate(values))();
+  const { control, setFocus, submission } = useSignInForm();
 
   return (
     <Screen
       title={t('accounts.signIn.title')}
       footer={
-        <>
-          <ErrorBanner error={signIn.error} />
-          <Button
-            label={t('accounts.signIn.submit')}
-            isLoading={signIn.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          label={t('accounts.signIn.submit')}
+          submission={submission}
+        />
       }
     >
       {isExpired ? (
@@ -70,7 +56,7 @@ export default function SignInForm() {
         name="password"
         label={t('accounts.signIn.password')}
         returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       <View>
         <Button

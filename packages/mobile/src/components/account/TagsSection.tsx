@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useTranslation } from 'react-i18next';
+import { getTagLabel } from '../../helpers/tagDisplay';
 import { useTags } from '../../hooks/useTags';
 import ListRow from '../ListRow';
 import QueryView from '../QueryView';
@@ -21,7 +22,7 @@ export default function TagsSection() {
             <ListRow
               key={tag.id}
               icon={Nfc}
-              title={tag.nickname ?? tag.plate}
+              title={getTagLabel(tag)}
               subtitle={t('accounts.tag.numbered', { number: tag.number })}
               onPress={() => navigation.navigate('Tag', { tagId: tag.id })}
             >

@@ -1,6 +1,7 @@
 // Chips that pick one tag or all of them. Renders nothing for a single tag.
 
 import { useTranslation } from 'react-i18next';
+import { getTagLabel } from '../../helpers/tagDisplay';
 import { useTags } from '../../hooks/useTags';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -25,7 +26,7 @@ export default function TagFilter({ tagId, onChange }: TagFilterProps) {
       {tags.map(tag => (
         <Chip
           key={tag.id}
-          label={tag.nickname ?? tag.plate}
+          label={getTagLabel(tag)}
           isSelected={tag.id === tagId}
           onPress={() => onChange(tag.id)}
         />

@@ -4,7 +4,7 @@ import { formatPhone, type CarParkSnapshot } from '@voiela/shared';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { openLink } from '../../helpers/openLink';
+import { dialPhoneNumber } from '../../helpers/openLink';
 import { formatHeight } from '../../helpers/placeFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../AppText';
@@ -45,7 +45,7 @@ export default function CarParkTerms({
             icon={Phone}
             title={t('parking.intercom')}
             value={formatPhone(intercomPhone)}
-            onPress={() => openLink(`tel:${intercomPhone}`)}
+            onPress={() => dialPhoneNumber(intercomPhone)}
           />
         ) : (
           <ListRow

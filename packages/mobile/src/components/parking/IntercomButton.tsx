@@ -2,7 +2,7 @@
 
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { openLink } from '../../helpers/openLink';
+import { dialPhoneNumber } from '../../helpers/openLink';
 import { useOperatorContacts } from '../../hooks/useAccount';
 import Button from '../Button';
 
@@ -20,7 +20,7 @@ export default function IntercomButton({ phone }: IntercomButtonProps) {
       variant="secondary"
       icon={Phone}
       label={t(phone ? 'parking.callIntercom' : 'parking.callSupport')}
-      onPress={() => openLink(`tel:${phoneNumber}`)}
+      onPress={() => dialPhoneNumber(phoneNumber)}
     />
   );
 }

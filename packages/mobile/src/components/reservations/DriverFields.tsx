@@ -4,7 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EMAIL_INPUT_PROPS } from '../../helpers/inputProps';
+import { EMAIL_INPUT_PROPS, buildNextKeyProps } from '../../helpers/inputProps';
 import type { ReservationForm } from '../../hooks/useReservationForm';
 import { spacing } from '../../theme/theme';
 import ChoiceCard from '../ChoiceCard';
@@ -51,11 +51,8 @@ export default function DriverFields({ form }: DriverFieldsProps) {
           label={t('reservations.plate')}
           autoCapitalize="characters"
           autoCorrect={false}
-          {...(form.isEmailRequired && {
-            returnKeyType: 'next',
-            submitBehavior: 'submit',
-            onSubmitEditing: () => form.setFocus('email'),
-          })}
+          {...(form.isEmailRequired &&
+            buildNextKeyProps(() => form.setFocus('email')))}
         />
       )}
       {form.isEmailRequired && (

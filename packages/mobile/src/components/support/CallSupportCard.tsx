@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openLink } from '../../helpers/openLink';
+import { dialPhoneNumber } from '../../helpers/openLink';
 import { useOperatorContacts } from '../../hooks/useAccount';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
@@ -17,7 +17,7 @@ export default function CallSupportCard() {
   const phone = useOperatorContacts().data?.supportPhone;
   if (!phone) return null;
   return (
-    <Card onPress={() => openLink(`tel:${phone}`)} style={styles.card}>
+    <Card onPress={() => dialPhoneNumber(phone)} style={styles.card}>
       <Icon icon={Phone} color="action" />
       <View style={styles.body}>
         <AppText variant="strong">{t('support.contact.call')}</AppText>

@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { DisputedCharge } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { EMAIL_INPUT_PROPS } from '../../helpers/inputProps';
+import { EMAIL_INPUT_PROPS, buildNextKeyProps } from '../../helpers/inputProps';
 import { useTicketForm } from '../../hooks/useTicketForm';
 import Button from '../Button';
 import FormField from '../FormField';
@@ -36,18 +36,14 @@ export default function TicketForm({ title, charge }: TicketFormProps) {
           control={form.control}
           name="email"
           label={t('support.contact.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('subject')}
+          {...buildNextKeyProps(() => form.setFocus('subject'))}
         />
       )}
       <FormField
         control={form.control}
         name="subject"
         label={t('support.contact.subject')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('message')}
+        {...buildNextKeyProps(() => form.setFocus('message'))}
       />
       <FormField
         multiline
