@@ -6,6 +6,11 @@ import { create as parseFont, type Font, type GlyphRun } from 'fontkit';
 
 const NUMERIC_WORD_PATTERN = /^\d[\d\s,/:€]*$/;
 const MAX_CACHED_RUNS = 10_000;
+const PRELOADED_WORDS = [
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
+  'abcdefghijklmnopqrstuvwxyzàéè',
+  '0123456789,/:€',
+];
 
 /**
  * Replaces `font.layout`, which dominates rendering and which PDFKit caches for
@@ -43,6 +48,8 @@ function loadFont(weightName: string): Font {
   );
   const font = parseFont(readFileSync(fontPath)) as Font;
   installCachedLayout(font);
+  // fontkit parses tables and glyphs on first use, which would delay the first PDF.
+  for (const word of PRELOADED_WORDS) font.layout(word);
   return font;
 }
 
