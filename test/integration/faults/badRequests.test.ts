@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import { requestPlan } from '@voiela/server/src/__tests__/support/tripFixtures';
 import { createApp } from '@voiela/server/src/app';
 import { expect, test } from 'vitest';
 import { generateMutations } from '../support/mutations';
@@ -94,3 +95,11 @@ test.each([
 test('a malformed escape in the path is refused', async () => {
   await server.api.get('/places/%E0%80').expect(400);
 });
+
+test.each([90, 80, -89.99])(
+  'a trip from latitude %d has no road nearby',
+  async lat => {
+    const { error } = await requestPlan(server, { origin: { lat, lng: 180 } });
+    expect(error.code).toBe('no_road_nearby');
+  }
+);
