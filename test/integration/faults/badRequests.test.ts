@@ -1,6 +1,8 @@
 import { gzipSync } from 'node:zlib';
+import polyline from '@mapbox/polyline';
 import { requestPlan } from '@voiela/server/src/__tests__/support/tripFixtures';
 import { createApp } from '@voiela/server/src/app';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { generateMutations } from '../support/mutations';
 import { prepareRequest, SAMPLE_BUILDERS } from '../support/sampleRequests';
@@ -103,3 +105,21 @@ test.each([90, 80, -89.99])(
     expect(error.code).toBe('no_road_nearby');
   }
 );
+
+test('a polyline over a pole or the antimeridian causes no 5xx', async () => {
+  const pointArbitrary = fc.tuple(
+    fc.constantFrom(50, 50.01, 89.99, 90),
+    fc.constantFrom(-180, -179.99, 0, 179.99, 180)
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(pointArbitrary, { minLength: 2, maxLength: 3 }),
+      async points => {
+        const { status } = await server.api
+          .post('/trips/stops')
+          .send({ fuel: 'diesel', polyline: polyline.encode(points) });
+        expect([200, 400]).toContain(status);
+      }
+    )
+  );
+});

@@ -25,6 +25,12 @@ export interface RouteProjection {
   routeOffsetM: number;
 }
 
+/** Takes the shorter way, which may cross the antimeridian. */
+function computeLngDelta(from: Coordinates, to: Coordinates): number {
+  const delta = to.lng - from.lng;
+  return delta - 360 * Math.round(delta / 360);
+}
+
 function interpolatePosition(
   start: Coordinates,
   end: Coordinates,
@@ -32,7 +38,7 @@ function interpolatePosition(
 ): Coordinates {
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,
-    lng: start.lng + (end.lng - start.lng) * fraction,
+    lng: start.lng + computeLngDelta(start, end) * fraction,
   };
 }
 
@@ -75,10 +81,10 @@ function projectOntoSegment(
   { start, end, offsetM, lengthM }: Segment
 ): RouteProjection {
   const lngScale = Math.cos(toRadians(start.lat));
-  const segmentX = (end.lng - start.lng) * lngScale;
+  const segmentX = computeLngDelta(start, end) * lngScale;
   const segmentY = end.lat - start.lat;
   const dotProduct =
-    (point.lng - start.lng) * lngScale * segmentX +
+    computeLngDelta(start, point) * lngScale * segmentX +
     (point.lat - start.lat) * segmentY;
   const fraction = Math.min(
     1,
