@@ -23,6 +23,11 @@ try {
   const context = createContext(parseConfig(loadEnvironment()));
   const { config, logger } = context;
   await startDocumentWorkers();
+  // graphile-worker can leave one when a connection drops as a runner stops. The
+  // default would end the requests in flight and print the error's message.
+  process.on('unhandledRejection', err =>
+    logger.error({ err }, 'unhandled rejection')
+  );
   const server = await startServer(context);
   const stopSignal = waitForStopSignal();
   logger.info({ port: server.port }, 'listening');

@@ -5,9 +5,13 @@ import type { Client, ClientBase, Pool } from 'pg';
 
 const timerByClient = new WeakMap<ClientBase, NodeJS.Timeout>();
 
-/** Rejects the connection's queries. The pool discards it when it is released. */
-export function closeConnection(client: ClientBase): void {
-  void (client as Client).end();
+/** Closing rejects the connection's queries, and makes the pool discard it. */
+export function startCheckoutTimeout(
+  client: ClientBase,
+  timeoutMs: number
+): void {
+  const closeConnection = () => void (client as Client).end();
+  timerByClient.set(client, setTimeout(closeConnection, timeoutMs));
 }
 
 export function clearCheckoutTimeout(client: ClientBase): void {
@@ -16,8 +20,6 @@ export function clearCheckoutTimeout(client: ClientBase): void {
 
 /** Closes each connection that stays checked out for over `timeoutMs`. */
 export function enforceCheckoutTimeout(pool: Pool, timeoutMs: number): void {
-  pool.on('acquire', client => {
-    timerByClient.set(client, setTimeout(closeConnection, timeoutMs, client));
-  });
+  pool.on('acquire', client => startCheckoutTimeout(client, timeoutMs));
   pool.on('release', (_error, client) => clearCheckoutTimeout(client));
 }

@@ -2,7 +2,10 @@ import { EventEmitter, once } from 'node:events';
 import { run, type Job as QueuedJob, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
-import { clearCheckoutTimeout, closeConnection } from '../db/checkoutTimeout';
+import {
+  clearCheckoutTimeout,
+  startCheckoutTimeout,
+} from '../db/checkoutTimeout';
 import { waitForDatabase } from '../db/waitForDatabase';
 import type { Job } from './job';
 import { buildCronItems, createRunnerOptions } from './runnerOptions';
@@ -31,11 +34,13 @@ export async function runJobGroup(
   const events: WorkerEvents = new EventEmitter();
   events.on('job:start', ({ job }) => runningJobs.add(job));
   events.on('job:complete', ({ job }) => runningJobs.delete(job));
-  // The LISTEN connection has no timeout, so its final UNLISTEN could hang.
+  // The LISTEN connection stays checked out, so only its final UNLISTEN is timed.
   events.on('pool:listen:success', ({ client }) =>
     clearCheckoutTimeout(client)
   );
-  events.on('pool:listen:release', ({ client }) => closeConnection(client));
+  events.on('pool:listen:release', ({ client }) =>
+    startCheckoutTimeout(client, context.config.DATABASE_TIMEOUT_MS)
+  );
   events.on('worker:getJob:error', endRun);
 
   // The runner tries only once to record an outcome. Without this wait, a mail

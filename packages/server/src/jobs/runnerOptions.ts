@@ -47,7 +47,7 @@ export function createRunnerOptions(
     // The library's log lines quote error messages, which can hold personal data.
     logger: new Logger(() => () => {}),
     // Without batching, a failure to record a job's outcome is an unhandled
-    // rejection, which terminates the process.
+    // rejection. With it, the runner ends and is restarted.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
