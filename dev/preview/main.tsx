@@ -6,6 +6,9 @@ import './preview.css';
 
 const MIN_PANEL_WIDTH = 800;
 
+// A phone has its fonts at launch. A browser would wait for the first text.
+for (const font of document.fonts) void font.load();
+
 const isPanel =
   window.innerWidth >= MIN_PANEL_WIDTH || location.search === '?panel';
 const { default: Root } = isPanel

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 
-export interface LoopbackServer {
+interface LoopbackServer {
   url: string;
   stop: () => Promise<void>;
 }

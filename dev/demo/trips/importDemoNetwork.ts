@@ -11,6 +11,7 @@ import { addMotorways } from './addMotorways';
 import { buildDemoTolls } from './buildDemoTolls';
 import { listMotorwayLegs } from './motorwayLegs';
 import { RoadGraph } from './RoadGraph';
+import { saveRoadsGeoJson } from './roadsGeoJson';
 
 const MIN_TOWN_POPULATION = 1000;
 /** The INSEE codes of Corsica, overseas France, Yeu, Groix and Belle-Île. */
@@ -28,11 +29,13 @@ export async function listMainlandTowns({ db }: ServerContext) {
 }
 
 /** Builds roads between the loaded towns, and imports them with their tolls. */
-export async function importDemoNetwork(context: ServerContext) {
+export async function importDemoNetwork(context: ServerContext): Promise<void> {
   const towns = await listMainlandTowns(context);
   const graph = new RoadGraph();
   const barriers = addMotorways(graph, listMotorwayLegs(towns));
   addFreeRoads(graph, towns);
+  // First, because the file marks the roads of an interrupted load as the demo's.
+  await saveRoadsGeoJson(context, graph.ways);
 
   const validFrom = getLatestTariffDate(context.getCurrentTime());
   await Promise.all([
@@ -47,5 +50,4 @@ export async function importDemoNetwork(context: ServerContext) {
       ])
     ),
   ]);
-  return graph.ways;
 }

@@ -4,7 +4,7 @@ import { findCurrentBuild } from '@voiela/server/src/services/trips/roads/roadsD
 import { importDemoNetwork, listMainlandTowns } from './importDemoNetwork';
 import { importServiceAreas } from './importServiceAreas';
 import { listMotorwayLegs } from './motorwayLegs';
-import { hasDemoRoads, saveRoadsGeoJson } from './roadsGeoJson';
+import { hasDemoRoads } from './roadsGeoJson';
 
 async function hasRoads({ config }: ServerContext): Promise<boolean> {
   return (await findCurrentBuild(requireSetting(config, 'ROADS_DIR'))) !== null;
@@ -28,7 +28,7 @@ export async function loadTripsDemo(context: ServerContext): Promise<void> {
     console.log('ROADS_DIR already holds imported roads; they are kept.');
     return;
   }
-  await saveRoadsGeoJson(context, await importDemoNetwork(context));
+  await importDemoNetwork(context);
 }
 
 /** Runs at each start: the roads live outside the database, and fuel prices expire. */

@@ -1,7 +1,7 @@
 // The demo's roads as the preview's map draws them. The file lives in ROADS_DIR.
 
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { OsmWay } from '@voiela/server/src/__tests__/support/roadFiles';
 import { requireSetting } from '@voiela/server/src/config/requireSetting';
@@ -32,11 +32,13 @@ export function hasDemoRoads(context: ServerContext): boolean {
   return existsSync(getGeoJsonPath(context));
 }
 
-export function saveRoadsGeoJson(
+export async function saveRoadsGeoJson(
   context: ServerContext,
   ways: OsmWay[]
 ): Promise<void> {
-  return writeFile(getGeoJsonPath(context), formatGeoJson(ways));
+  const filePath = getGeoJsonPath(context);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, formatGeoJson(ways));
 }
 
 export function createRoadsRouter(context: ServerContext): Router {
