@@ -15,6 +15,9 @@ import { hideToast } from '@voiela/mobile/src/stores/toastStore';
 import { startStandInServer } from '../../../dev/standInServer/startStandInServer';
 import { createTestDevice } from './createTestDevice';
 
+// A cancelled query schedules its garbage collection, whose timer would keep Jest running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
 /** The async act also covers the promises that the press starts. */
 export async function pressByRole(role: string, name: string | RegExp) {
   await fireEventAsync.press(
