@@ -21,8 +21,8 @@ export const ACCOUNT_HELP: HelpSection = {
         en: 'How do I change my contact details?',
       },
       answer: {
-        fr: 'Votre nom, votre téléphone et votre adresse postale se modifient dans l’onglet Compte. Changer d’adresse e-mail demande votre mot de passe, puis un lien envoyé à la nouvelle adresse. Après un déménagement, les factures déjà émises gardent l’ancienne adresse.',
-        en: 'Change your name, phone number and postal address in the Account tab. Changing your email needs your password, then a link sent to the new address. After a move, invoices already issued keep the old address.',
+        fr: 'Votre nom, votre téléphone et votre adresse postale se modifient dans l’onglet Compte, avec le crayon à côté de votre nom. Changer d’adresse e-mail demande votre mot de passe, puis un lien envoyé à la nouvelle adresse. Après un déménagement, les factures déjà émises gardent l’ancienne adresse.',
+        en: 'Change your name, phone number and postal address in the Account tab, with the pencil beside your name. Changing your email needs your password, then a link sent to the new address. After a move, invoices already issued keep the old address.',
       },
     },
     {
@@ -54,8 +54,8 @@ export const ACCOUNT_HELP: HelpSection = {
         en: 'How do I end my subscription?',
       },
       answer: {
-        fr: 'Le lien de résiliation se trouve dans l’onglet Compte. Les péages et stationnements antérieurs à la fin du contrat restent facturés.',
-        en: 'The link to end your contract is in the Account tab. Tolls and parking from before the contract ends are still billed.',
+        fr: 'En bas de l’onglet Compte, touchez « Résilier mon contrat ». Les péages et stationnements antérieurs à la fin du contrat restent facturés.',
+        en: 'At the bottom of the Account tab, tap “End my contract”. Tolls and parking from before the contract ends are still billed.',
       },
     },
     {

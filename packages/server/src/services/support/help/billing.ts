@@ -65,8 +65,8 @@ export const BILLING_HELP: HelpSection = {
         en: 'How do I prepare an expense claim?',
       },
       answer: {
-        fr: 'Dans Consommation, marquez vos dépenses professionnelles, puis téléchargez le relevé de trajets en ne gardant que celles-ci. Il existe en PDF et en CSV, pour la période et le badge de votre choix. Ce relevé n’est pas une facture.',
-        en: 'In Consumption, mark your business charges, then download the trip report with only those. It comes as PDF or CSV, for any period and tag. The report is not an invoice.',
+        fr: 'Dans Consommation, ouvrez chaque ligne concernée et cochez « Dépense professionnelle ». Touchez ensuite « Relevé de trajets » et choisissez « Professionnelles ». Le relevé existe en PDF et en CSV, pour la période et le badge de votre choix. Ce n’est pas une facture.',
+        en: 'In Consumption, open each business line and tick “Business expense”. Then tap “Trip report” and choose “Business only”. The report comes as PDF or CSV, for any period and tag. It is not an invoice.',
       },
     },
     {

@@ -21,8 +21,8 @@ export const PARKING_HELP: HelpSection = {
         en: 'How do I enter a car park with the app?',
       },
       answer: {
-        fr: 'Sur la carte, choisissez un parking compatible avec le badge. Vérifiez le tarif et la hauteur, puis touchez « Entrer » devant la barrière. Pour repartir, touchez « Sortir » à la barrière de sortie. Le montant s’ajoute à votre facture mensuelle.',
-        en: 'On the map, choose a car park that accepts the tag. Check the tariff and height limit, then press “Enter” at the barrier. To leave, press “Exit” at the exit barrier. The amount is added to your monthly bill.',
+        fr: 'Dans l’onglet Carte, sous « Parkings badge », ouvrez un parking et touchez « Démarrer un stationnement ». Vérifiez le tarif et la hauteur, puis touchez « Entrer » devant la barrière. Pour repartir, touchez « Sortir » à la barrière de sortie. Le montant s’ajoute à votre facture mensuelle.',
+        en: 'In the Map tab, under “Tag car parks”, open a car park and tap “Start session”. Check the tariff and height limit, then press “Enter” at the barrier. To leave, press “Exit” at the exit barrier. The amount is added to your monthly bill.',
       },
     },
     {

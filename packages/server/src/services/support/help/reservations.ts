@@ -13,8 +13,8 @@ export const RESERVATIONS_HELP: HelpSection = {
         en: 'Do I need a subscription to reserve a space?',
       },
       answer: {
-        fr: 'Non. Choisissez un parking partenaire sur la carte, puis vos horaires. Sans compte, une adresse e-mail et une immatriculation suffisent. Le code d’accès et l’adresse restent lisibles dans l’onglet Trajets, même sans réseau.',
-        en: 'No. Choose a partner car park on the map, then your times. Without an account, an email address and a number plate are enough. The access code and address stay readable in the Trips tab, even without a network.',
+        fr: 'Non. Dans l’onglet Trajets, touchez « Réserver une place », choisissez un parking partenaire, puis vos horaires. Sans compte, une adresse e-mail et une immatriculation suffisent. Le code d’accès et l’adresse restent lisibles dans l’onglet Trajets, même sans réseau.',
+        en: 'No. In the Trips tab, tap “Reserve parking”, choose a partner car park, then your times. Without an account, an email address and a number plate are enough. The access code and address stay readable in the Trips tab, even without a network.',
       },
     },
     {
@@ -35,8 +35,8 @@ export const RESERVATIONS_HELP: HelpSection = {
         en: 'Can I cancel a reservation?',
       },
       answer: {
-        fr: 'Oui, jusqu’à son heure de début. Ouvrez-la dans l’onglet Trajets et annulez-la. L’annulation demande une connexion.',
-        en: 'Yes, until its start time. Open it in the Trips tab and cancel it. A cancellation needs a connection.',
+        fr: 'Oui, jusqu’à son heure de début. Ouvrez-la dans l’onglet Trajets et touchez « Annuler la réservation ». L’annulation demande une connexion.',
+        en: 'Yes, until its start time. Open it in the Trips tab and tap “Cancel reservation”. A cancellation needs a connection.',
       },
     },
     {

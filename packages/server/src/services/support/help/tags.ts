@@ -10,8 +10,8 @@ export const TAGS_HELP: HelpSection = {
         en: 'My tag is lost or stolen. What should I do?',
       },
       answer: {
-        fr: 'Dans l’onglet Compte, ouvrez le badge et déclarez-le perdu sans attendre. Le service client est prévenu et confirme le blocage. Un passage au péage daté d’après votre déclaration est mis de côté pour vérification au lieu d’être facturé.',
-        en: 'In the Account tab, open the tag and declare it lost straight away. Customer service is told and confirms the block. A toll passage dated after your declaration is held for review instead of being billed.',
+        fr: 'Dans l’onglet Compte, ouvrez le badge et touchez « Déclarer perdu ou volé » sans attendre. Le service client est prévenu et confirme le blocage. Un passage au péage daté d’après votre déclaration est mis de côté pour vérification au lieu d’être facturé.',
+        en: 'In the Account tab, open the tag and tap “Report lost or stolen” straight away. Customer service is told and confirms the block. A toll passage dated after your declaration is held for review instead of being billed.',
       },
     },
     {

@@ -24,8 +24,8 @@ export const TRIPS_HELP: HelpSection = {
         en: 'How is the fuel cost estimated?',
       },
       answer: {
-        fr: 'Nous multiplions la distance par la consommation de votre véhicule et par le prix moyen récent près du départ. Ainsi, 200 km à 6 L/100 km et 1,80 € le litre coûtent 21,60 €. Sans prix récent, ou pour l’électricité, un prix par défaut s’applique. Le prix retenu est toujours affiché.',
-        en: 'We multiply the distance by your vehicle’s consumption and by the recent average price near the start. So 200 km at 6 L/100 km and €1.80 a litre cost €21.60. With no recent price, or for electricity, a default price applies. The price used is always shown.',
+        fr: 'Nous multiplions la distance par la consommation de votre véhicule et par le prix moyen récent près du départ. Ainsi, 200 km à 6 L/100 km et 1,80 € le litre coûtent 21,60 €. Sans prix récent, ou pour l’électricité, un prix par défaut s’applique. Le prix retenu est toujours affiché. Touchez-le pour saisir le vôtre.',
+        en: 'We multiply the distance by your vehicle’s consumption and by the recent average price near the start. So 200 km at 6 L/100 km and €1.80 a litre cost €21.60. With no recent price, or for electricity, a default price applies. The price used is always shown. Tap it to enter your own.',
       },
     },
     {
@@ -46,8 +46,8 @@ export const TRIPS_HELP: HelpSection = {
         en: 'Are fuel prices up to date?',
       },
       answer: {
-        fr: 'Ils proviennent des déclarations publiques des stations, et chacun affiche sa date. Au-delà de 7 jours, un avertissement signale que le prix a pu changer. Seul le prix à la pompe fait foi.',
-        en: 'They come from the stations’ public declarations, and each shows its date. After 7 days, a price is marked “may be outdated”. The price at the pump is the one that counts.',
+        fr: 'Ils proviennent des déclarations publiques des stations, et chacun affiche sa date. Au-delà de 7 jours, il porte la mention « Prix peut-être dépassé ». Seul le prix à la pompe fait foi.',
+        en: 'They come from the stations’ public declarations, and each shows its date. After 7 days, a price is marked “May be outdated”. The price at the pump is the one that counts.',
       },
     },
     {
@@ -57,8 +57,8 @@ export const TRIPS_HELP: HelpSection = {
         en: 'How do I find a suitable EV charger?',
       },
       answer: {
-        fr: 'Sur la carte, choisissez la recharge électrique, puis filtrez par prise et par puissance. Le nombre de points libres n’apparaît que si l’information date de moins d’une heure, et le prix que si le réseau le publie.',
-        en: 'On the map, choose EV charging, then filter by connector and power. The number of free points shows only if it is less than an hour old, and the price only if the network publishes it.',
+        fr: 'Dans l’onglet Carte, choisissez « Recharge », puis filtrez par prise et par puissance. Le nombre de points libres n’apparaît que si l’information date de moins d’une heure, et le prix que si le réseau le publie.',
+        en: 'In the Map tab, choose “EV charging”, then filter by connector and power. The number of free points shows only if it is less than an hour old, and the price only if the network publishes it.',
       },
     },
     {
