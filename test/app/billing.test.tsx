@@ -102,7 +102,7 @@ describe('Consumption', () => {
 describe('the business switch', () => {
   test('shows in the list after the save', async () => {
     await openCharge();
-    fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+    fireEvent.press(await screen.findByRole('switch'));
     await pressButton('Retour');
     expect(await screen.findByText(/· Pro$/)).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ describe('the business switch', () => {
   test('moves back and shows the error when the save fails', async () => {
     await openCharge();
     app.setOffline(true);
-    fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+    fireEvent.press(await screen.findByRole('switch'));
     await screen.findByText(/Pas de connexion/);
     expect(screen.getByRole('switch')).not.toBeChecked();
   });

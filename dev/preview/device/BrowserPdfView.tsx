@@ -66,6 +66,8 @@ export default function BrowserPdfView({
   return (
     <div
       ref={containerRef}
+      role="document"
+      aria-label="PDF"
       tabIndex={0}
       style={{ flex: '1 1 0', overflow: 'auto', padding: 8 }}
     />

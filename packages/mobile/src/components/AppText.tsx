@@ -3,7 +3,12 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/theme';
-import { typography, type TextVariant } from '../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALE_BY_VARIANT,
+  typography,
+  type TextVariant,
+} from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,10 +25,12 @@ export default function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLarge = variant === 'hero' || variant === 'title';
+
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? 1.2 : 2}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         typography[variant],

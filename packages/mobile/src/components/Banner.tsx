@@ -7,9 +7,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing } from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import SplitRow from './SplitRow';
 import Touchable from './Touchable';
 
 const ICON_BY_TONE = {
@@ -33,23 +35,29 @@ export default function Banner({
   action,
 }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()} style={styles.action}>
+      <AppText variant="label" color="action">
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors.inset }]}
+      style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Icon icon={icon ?? ICON_BY_TONE[tone]} color={tone} size={20} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color="action">
-            {action.label}
-          </AppText>
-        </Touchable>
+      {!isLargeText && (
+        <Icon icon={icon ?? ICON_BY_TONE[tone]} color={tone} size={20} />
       )}
+      <SplitRow trailing={actionButton} style={styles.body}>
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </SplitRow>
     </View>
   );
 }
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.m,
     borderRadius: radii.m,
   },
-  message: { flex: 1, paddingVertical: spacing.m },
-  action: { maxWidth: '40%', justifyContent: 'center' },
+  body: { flex: 1 },
+  message: { paddingVertical: spacing.m },
+  action: { justifyContent: 'center' },
 });

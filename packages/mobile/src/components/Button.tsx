@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing } from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -40,6 +41,7 @@ export default function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -53,7 +55,9 @@ export default function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isLoading && icon && <Icon icon={icon} color={content} size={20} />}
+      {!isLoading && !isLargeText && icon && (
+        <Icon icon={icon} color={content} size={20} />
+      )}
       <AppText variant="strong" color={content} style={styles.label}>
         {label}
       </AppText>

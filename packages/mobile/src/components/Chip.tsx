@@ -49,7 +49,7 @@ export default function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,11 +4,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing } from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import SplitRow from './SplitRow';
 import Touchable from './Touchable';
 
 interface ChoiceCardProps {
@@ -17,6 +19,8 @@ interface ChoiceCardProps {
   icon?: LucideIcon;
   /** Replaces the radio mark on the right, for example with a price. */
   trailing?: ReactNode;
+  /** `radio` for one choice among several, `switch` for an independent toggle. */
+  role?: 'radio' | 'switch';
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -27,33 +31,35 @@ export default function ChoiceCard({
   subtitle,
   icon,
   trailing,
+  role = 'radio',
   isSelected,
   isDisabled = false,
   onPress,
 }: ChoiceCardProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const iconColor = isSelected ? 'action' : 'secondary';
   const stateStyle = isSelected
     ? { borderColor: colors.action, backgroundColor: colors.actionTint }
     : { borderColor: colors.hairline };
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.card, stateStyle]}
     >
-      {icon && <Icon icon={icon} color={iconColor} />}
-      <View style={styles.body}>
+      {icon && !isLargeText && <Icon icon={icon} color={iconColor} />}
+      <SplitRow trailing={trailing} style={styles.body}>
         <AppText variant="strong">{title}</AppText>
         {!!subtitle && (
           <AppText variant="caption" color="secondary">
             {subtitle}
           </AppText>
         )}
-      </View>
-      {trailing ?? (
+      </SplitRow>
+      {!trailing && (
         <Icon icon={isSelected ? CircleCheck : Circle} color={iconColor} />
       )}
     </Touchable>
@@ -71,5 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.m,
     borderWidth: 1.5,
   },
-  body: { flex: 1, gap: 2 },
+  body: { flex: 1 },
 });

@@ -1,5 +1,6 @@
-// A radio group of choice cards with plain titles.
+// A radio group of choice cards with a title and an optional icon.
 
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/theme';
 import ChoiceCard from './ChoiceCard';
@@ -8,6 +9,7 @@ interface ChoiceListProps<Value extends string> {
   values: readonly Value[];
   selectedValue: Value;
   getTitle: (value: Value) => string;
+  iconByValue?: Record<Value, LucideIcon>;
   onSelect: (value: Value) => void;
 }
 
@@ -15,6 +17,7 @@ export default function ChoiceList<Value extends string>({
   values,
   selectedValue,
   getTitle,
+  iconByValue,
   onSelect,
 }: ChoiceListProps<Value>) {
   return (
@@ -23,6 +26,7 @@ export default function ChoiceList<Value extends string>({
         <ChoiceCard
           key={value}
           title={getTitle(value)}
+          icon={iconByValue?.[value]}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
         />

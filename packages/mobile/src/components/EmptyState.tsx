@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.s,
-    paddingHorizontal: spacing.l,
+    paddingHorizontal: spacing.s,
     paddingVertical: spacing.xl,
   },
   badge: {
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: '100%', textAlign: 'center' },
   action: { marginTop: spacing.s, paddingHorizontal: spacing.xl },
 });

@@ -5,9 +5,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import SplitRow from './SplitRow';
 import Touchable from './Touchable';
 
 interface ListRowProps {
@@ -38,23 +40,13 @@ export default function ListRow({
   onPress,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const valueStyle = !isLargeText && styles.value;
   const rowStyle = [styles.row, { borderBottomColor: colors.hairline }];
-  const content = (
+  const trailing = !!(value || amount) && (
     <>
-      {icon && (
-        <Icon icon={icon} color={isDestructive ? 'error' : 'secondary'} />
-      )}
-      <View style={styles.body}>
-        <AppText color={isDestructive ? 'error' : 'text'}>{title}</AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color="secondary">
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-      </View>
       {!!value && (
-        <AppText color="secondary" style={styles.value}>
+        <AppText color="secondary" style={valueStyle}>
           {value}
         </AppText>
       )}
@@ -63,11 +55,27 @@ export default function ListRow({
           variant="strong"
           color={isAmountStruck ? 'secondary' : 'text'}
           isNumeric
-          style={[styles.value, isAmountStruck && styles.struck]}
+          style={[valueStyle, isAmountStruck && styles.struck]}
         >
           {amount}
         </AppText>
       )}
+    </>
+  );
+  const content = (
+    <>
+      {icon && !isLargeText && (
+        <Icon icon={icon} color={isDestructive ? 'error' : 'secondary'} />
+      )}
+      <SplitRow trailing={trailing} style={styles.body}>
+        <AppText color={isDestructive ? 'error' : 'text'}>{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </SplitRow>
     </>
   );
 
@@ -91,7 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.m,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  body: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  body: { flex: 1 },
+  value: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
 });

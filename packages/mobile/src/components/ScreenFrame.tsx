@@ -53,7 +53,7 @@ export default function ScreenFrame({
             />
             <View style={styles.fill}>
               {!!barTitle && (
-                <AppText role="heading" variant="strong" numberOfLines={1}>
+                <AppText role="heading" variant="strong" numberOfLines={2}>
                   {barTitle}
                 </AppText>
               )}
@@ -62,7 +62,11 @@ export default function ScreenFrame({
           </View>
         )}
         <View style={styles.fill}>{children}</View>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.s,
     paddingHorizontal: spacing.l,
     paddingVertical: spacing.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

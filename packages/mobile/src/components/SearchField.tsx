@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/theme';
-import { fonts } from '../theme/typography';
+import { fonts, MAX_FONT_SCALE } from '../theme/typography';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -32,6 +32,7 @@ export default function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         autoCorrect={false}
         enterKeyHint="search"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { radii, spacing } from '../theme/theme';
-import { fonts } from '../theme/typography';
+import { fonts, MAX_FONT_SCALE } from '../theme/typography';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -28,7 +28,9 @@ export default function TextField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
-  const borderColor = errorMessage ? colors.error : colors.inset;
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.action : colors.inset;
+  const borderColor = errorMessage ? colors.error : validBorderColor;
 
   return (
     <View style={styles.field}>
@@ -39,9 +41,18 @@ export default function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

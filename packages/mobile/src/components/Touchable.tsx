@@ -25,6 +25,8 @@ export default function Touchable({
   ...pressableProps
 }: TouchableProps) {
   const isSwiping = useContext(IsSwipingContext);
+  // A busy control says what is happening, so it stays readable.
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -34,7 +36,7 @@ export default function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
     />
   );

@@ -32,7 +32,9 @@ function createFormatters(language: Language) {
         ...options,
         timeZone: PARIS_TIME_ZONE,
       });
-      return format.format(new Date(value));
+      const text = format.format(new Date(value));
+      // Intl omits the ordinal that French uses for the first day of a month.
+      return language === 'fr' ? text.replace(/(^|\s)1(?=\s)/, '$&er') : text;
     };
   }
 

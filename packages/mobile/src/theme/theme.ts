@@ -32,6 +32,9 @@ const lightColors = {
   success: '#1A7F37',
   warning: '#9A6700',
   error: '#C9251B',
+  successTint: '#EAF7EE',
+  warningTint: '#FFF6E0',
+  errorTint: '#FFF0EE',
   hairline: '#E5E5E5',
   pinBorder: '#FFFFFF',
 };
@@ -51,6 +54,9 @@ const darkColors: Record<ColorName, string> = {
   success: '#30D158',
   warning: '#FFD60A',
   error: '#FF8A80',
+  successTint: '#17301F',
+  warningTint: '#362E12',
+  errorTint: '#3D2220',
   hairline: '#48484A',
   pinBorder: '#FFFFFF',
 };

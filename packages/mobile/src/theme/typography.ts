@@ -53,3 +53,14 @@ export const typography = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typography;
+
+/** Small text follows the phone's font scale up to this limit. */
+export const MAX_FONT_SCALE = 2;
+
+/** Large text grows less, so that a long word still fits a narrow phone. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  hero: 1.15,
+  title: 1.15,
+  heading: 1.6,
+  strong: 1.8,
+};

@@ -9,6 +9,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -25,6 +26,7 @@ export default function ProfileCard({ user }: ProfileCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const names = [user.firstName, user.lastName];
   const initials = names.map(name => Array.from(name)[0]).join('');
   const { line1, postcode, city } = user.address;
@@ -43,14 +45,20 @@ export default function ProfileCard({ user }: ProfileCardProps) {
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
-        <View
-          aria-hidden
-          style={[styles.avatar, { backgroundColor: colors.action }]}
-        >
-          <AppText variant="heading" color="onAction" maxFontSizeMultiplier={1}>
-            {initials.toUpperCase()}
-          </AppText>
-        </View>
+        {!isLargeText && (
+          <View
+            aria-hidden
+            style={[styles.avatar, { backgroundColor: colors.action }]}
+          >
+            <AppText
+              variant="heading"
+              color="onAction"
+              maxFontSizeMultiplier={1}
+            >
+              {initials.toUpperCase()}
+            </AppText>
+          </View>
+        )}
         <View style={styles.body}>
           <AppText variant="heading">{names.join(' ')}</AppText>
           <AppText variant="caption" color="secondary">

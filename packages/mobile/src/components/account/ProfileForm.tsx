@@ -3,8 +3,10 @@
 import type { Profile, User } from '@voiela/shared';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { buildNextKeyProps } from '../../helpers/inputProps';
 import { useProfileForm } from '../../hooks/useProfileForm';
+import { spacing } from '../../theme/theme';
 import FormField from '../FormField';
 import Screen from '../Screen';
 import Section from '../Section';
@@ -56,34 +58,38 @@ export default function ProfileForm({ user }: ProfileFormProps) {
         autoComplete="tel"
       />
       <Section title={t('accounts.profile.addressSection')} hasGap>
-        <FormField
-          {...buildNextProps('address.postcode')}
-          control={control}
-          name="address.line1"
-          label={t('accounts.profile.line1')}
-          autoComplete="street-address"
-          textContentType="streetAddressLine1"
-          autoCorrect={false}
-        />
-        <FormField
-          {...buildNextProps('address.city')}
-          control={control}
-          name="address.postcode"
-          label={t('accounts.profile.postcode')}
-          inputMode="numeric"
-          autoComplete="postal-code"
-        />
-        <FormField
-          {...NAME_INPUT_PROPS}
-          control={control}
-          name="address.city"
-          label={t('accounts.profile.city')}
-          autoComplete="postal-address-locality"
-          textContentType="addressCity"
-          returnKeyType="done"
-        />
-        <CountryField control={control} />
+        <View style={styles.fields}>
+          <FormField
+            {...buildNextProps('address.postcode')}
+            control={control}
+            name="address.line1"
+            label={t('accounts.profile.line1')}
+            autoComplete="street-address"
+            textContentType="streetAddressLine1"
+            autoCorrect={false}
+          />
+          <FormField
+            {...buildNextProps('address.city')}
+            control={control}
+            name="address.postcode"
+            label={t('accounts.profile.postcode')}
+            inputMode="numeric"
+            autoComplete="postal-code"
+          />
+          <FormField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="address.city"
+            label={t('accounts.profile.city')}
+            autoComplete="postal-address-locality"
+            textContentType="addressCity"
+            returnKeyType="done"
+          />
+          <CountryField control={control} />
+        </View>
       </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.l } });

@@ -3,6 +3,7 @@
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
+import FooterNotices from '../FooterNotices';
 
 interface SubmitFooterProps {
   label: string;
@@ -17,7 +18,11 @@ export default function SubmitFooter({
 }: SubmitFooterProps) {
   return (
     <>
-      <ErrorBanner error={submission.error} />
+      {!!submission.error && (
+        <FooterNotices>
+          <ErrorBanner error={submission.error} />
+        </FooterNotices>
+      )}
       <Button
         label={label}
         variant={variant}

@@ -52,7 +52,7 @@ export default function TagDetails({ tag }: TagDetailsProps) {
     >
       <TagStatusLabel status={status} />
       <LastUpdatedBanner query={tagsQuery} />
-      <TagPicture tag={tag} />
+      <TagPicture isActive={status === 'active'} plate={tag.plate} />
       {status !== 'active' && (
         <Banner message={t(`accounts.tag.notices.${status}`)} />
       )}

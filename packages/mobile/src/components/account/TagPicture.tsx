@@ -1,6 +1,5 @@
 // A drawing of the tag. It emits waves while active, and is dimmed otherwise.
 
-import type { Tag } from '@voiela/shared';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
@@ -27,13 +26,14 @@ const WAVES = [
 const GRILLE_PATH = 'M222 118v18M230 118v18M238 118v18M246 118v18';
 
 interface TagPictureProps {
-  tag: Tag;
+  isActive: boolean;
+  plate?: string;
 }
 
-export default function TagPicture({ tag }: TagPictureProps) {
+export default function TagPicture({ isActive, plate }: TagPictureProps) {
   const { colors } = useTheme();
   const gradientId = useId();
-  const isActive = tag.status === 'active';
+
   return (
     <View
       aria-hidden
@@ -118,7 +118,7 @@ export default function TagPicture({ tag }: TagPictureProps) {
             fontSize={14}
             fill={colors.onHeroSecondary}
           >
-            {tag.plate}
+            {plate}
           </Text>
         </G>
       </Svg>

@@ -1,17 +1,20 @@
-// Twelve bars of monthly spending. Pressing one picks its month.
+// Twelve bars of monthly spending, scrolled to the selected one. A bar picks its month.
 
 import { listHistoryMonths, type MonthlyTotal } from '@voiela/shared';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { getChartLastMonth } from '../../helpers/billingMonths';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
+const COLUMN_WIDTH = MIN_TOUCH_SIZE;
+const EDGE_PADDING = spacing.l;
 
 interface MonthChartProps {
   /** Empty until loaded. The months can be picked meanwhile. */
@@ -28,7 +31,19 @@ export default function MonthChart({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney, formatMonth, formatShortMonth } = useFormatters();
+  const scrollRef = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const months = listHistoryMonths(getChartLastMonth(selectedMonth));
   const maxCents = Math.max(1, ...totals.map(total => total.totalCents));
+  const selectedCenterX =
+    EDGE_PADDING + (months.indexOf(selectedMonth) + 0.5) * COLUMN_WIDTH;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: selectedCenterX - width / 2,
+      animated: false,
+    });
+  }, [selectedCenterX, width]);
 
   function renderBar(month: string) {
     const total = totals.find(candidate => candidate.month === month);
@@ -53,40 +68,45 @@ export default function MonthChart({
         <AppText
           variant="caption"
           color={isSelected ? 'heroAction' : 'onHeroSecondary'}
-          maxFontSizeMultiplier={1.3}
-          style={styles.initial}
+          maxFontSizeMultiplier={1.2}
+          style={styles.month}
         >
-          {formatShortMonth(month).charAt(0).toUpperCase()}
+          {formatShortMonth(month)}
         </AppText>
       </Touchable>
     );
   }
 
   return (
-    <View
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
       role="radiogroup"
       aria-label={t('billing.consumption.chart')}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}
+      contentContainerStyle={styles.columns}
     >
-      {listHistoryMonths(getChartLastMonth(selectedMonth)).map(renderBar)}
-    </View>
+      {months.map(renderBar)}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // The negative margins extend the chart to the edges of its card.
   chart: {
-    flexDirection: 'row',
     marginTop: spacing.m,
-    marginHorizontal: -spacing.xs,
+    marginHorizontal: -spacing.xl,
     marginBottom: -spacing.s,
   },
-  // Twelve 44-point columns do not fit a phone. The picker's arrows are full size.
-  column: { flex: 1, minWidth: 0, gap: spacing.s },
+  columns: { paddingHorizontal: EDGE_PADDING },
+  column: { width: COLUMN_WIDTH, gap: spacing.s },
   track: {
     height: MAX_BAR_HEIGHT,
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.s,
   },
-  bar: { minHeight: MIN_BAR_HEIGHT, borderRadius: spacing.xs },
-  initial: { textAlign: 'center' },
+  bar: { minHeight: MIN_BAR_HEIGHT, borderRadius: 6 },
+  month: { textAlign: 'center' },
 });

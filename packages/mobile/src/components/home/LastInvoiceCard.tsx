@@ -11,6 +11,7 @@ import AppText from '../AppText';
 import InvoiceStatusLabel from '../billing/InvoiceStatusLabel';
 import Card from '../Card';
 import Icon from '../Icon';
+import SplitRow from '../SplitRow';
 
 interface LastInvoiceCardProps {
   invoice: Invoice;
@@ -29,12 +30,18 @@ export default function LastInvoiceCard({
         {t('home.lastInvoice')}
       </AppText>
       <View style={styles.row}>
-        <AppText variant="strong" style={styles.month}>
-          {formatMonthTitle(formatters, invoice.periodMonth)}
-        </AppText>
-        <AppText variant="strong" isNumeric>
-          {formatters.formatMoney(invoice.totalCents)}
-        </AppText>
+        <SplitRow
+          style={styles.body}
+          trailing={
+            <AppText variant="strong" isNumeric>
+              {formatters.formatMoney(invoice.totalCents)}
+            </AppText>
+          }
+        >
+          <AppText variant="strong">
+            {formatMonthTitle(formatters, invoice.periodMonth)}
+          </AppText>
+        </SplitRow>
         <Icon icon={ChevronRight} color="secondary" size={18} />
       </View>
       <InvoiceStatusLabel invoice={invoice} />
@@ -44,5 +51,5 @@ export default function LastInvoiceCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
-  month: { flex: 1 },
+  body: { flex: 1 },
 });

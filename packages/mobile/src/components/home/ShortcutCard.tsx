@@ -1,4 +1,4 @@
-// A half-width card that leads to one of the app's services.
+// A card that leads to one of the app's services.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +36,8 @@ export default function ShortcutCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  // Shares a row equally with its sibling, or fills a column.
+  card: { width: '100%', flexShrink: 1 },
   badge: {
     alignSelf: 'flex-start',
     padding: spacing.s,

@@ -9,6 +9,7 @@ import HeroAmount from '../billing/HeroAmount';
 import HeroCard from '../HeroCard';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
+import RoadBackdrop from './RoadBackdrop';
 
 interface SpendingCardProps {
   totalCents: number | undefined;
@@ -23,6 +24,7 @@ export default function SpendingCard({
   return (
     <Touchable onPress={onPress}>
       <HeroCard>
+        <RoadBackdrop />
         <AppText variant="label" color="onHeroSecondary">
           {t('home.spending')}
         </AppText>

@@ -7,6 +7,7 @@ import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import HeroCard from '../HeroCard';
+import RoadBackdrop from './RoadBackdrop';
 
 export default function VisitorOffer() {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export default function VisitorOffer() {
   return (
     <>
       <HeroCard>
+        <RoadBackdrop />
         <AppText role="heading" variant="title" color="onHero">
           {t('home.offerTitle')}
         </AppText>
@@ -35,5 +37,6 @@ export default function VisitorOffer() {
 }
 
 const styles = StyleSheet.create({
-  message: { marginTop: spacing.xs, marginBottom: spacing.l },
+  // Stays clear of the backdrop's centre line.
+  message: { maxWidth: '78%', marginTop: spacing.xs, marginBottom: spacing.l },
 });

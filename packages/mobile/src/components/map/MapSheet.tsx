@@ -3,18 +3,14 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import {
-  HEIGHT_PERCENT_BY_STOP,
-  SHEET_STOPS,
-  type SheetStop,
-} from '../../hooks/useMapSheet';
+import { SHEET_STOPS, type SheetStop } from '../../hooks/useMapSheet';
 import MapSheetBackground from './MapSheetBackground';
 import MapSheetHandle from './MapSheetHandle';
 
-const SNAP_POINTS = SHEET_STOPS.map(stop => `${HEIGHT_PERCENT_BY_STOP[stop]}%`);
-
 interface MapSheetProps {
   stop: SheetStop;
+  /** The height of each of SHEET_STOPS. */
+  snapPoints: number[];
   /** Called after a drag, and with 'half' by Android's back button while expanded. */
   onStopChange: (stop: SheetStop) => void;
   /** Scrolling content needs @gorhom/bottom-sheet's own scroll views. */
@@ -23,6 +19,7 @@ interface MapSheetProps {
 
 export default function MapSheet({
   stop,
+  snapPoints,
   onStopChange,
   children,
 }: MapSheetProps) {
@@ -48,7 +45,7 @@ export default function MapSheet({
       accessibilityLabel={null}
       ref={sheetRef}
       index={initialIndex}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       animateOnMount={false}
       enableDynamicSizing={false}
       backgroundComponent={MapSheetBackground}

@@ -38,7 +38,7 @@ export default function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   outline: {
     alignItems: 'center',
     paddingHorizontal: spacing.m,

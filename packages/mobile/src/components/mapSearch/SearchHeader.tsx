@@ -45,6 +45,7 @@ export default function SearchHeader({
           <AppText
             color={area?.label ? 'text' : 'secondary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
             style={styles.label}
           >
             {area?.label ?? t('places.search.destination')}

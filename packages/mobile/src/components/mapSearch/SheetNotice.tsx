@@ -31,5 +31,5 @@ export default function SheetNotice({
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.xs, paddingTop: spacing.xs },
-  action: { marginTop: spacing.xs },
+  action: { marginTop: spacing.s },
 });

@@ -6,8 +6,8 @@ import type { ParkingEntry } from '../../hooks/useParkingEntry';
 import Banner from '../Banner';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
+import FooterNotices from '../FooterNotices';
 import EligibilityBanner from './EligibilityBanner';
-import FooterNotices from './FooterNotices';
 import IntercomButton from './IntercomButton';
 
 interface EntryControlsProps {

@@ -7,6 +7,7 @@ import type { ReservationBooking } from '../../hooks/useReservationBooking';
 import Banner from '../Banner';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
+import FooterNotices from '../FooterNotices';
 
 interface BookingFooterProps {
   booking: ReservationBooking;
@@ -27,24 +28,26 @@ export default function BookingFooter({
 
   return (
     <>
-      {isOnline ? (
-        <ErrorBanner error={booking.bookingError} />
-      ) : (
-        <Banner
-          tone="warning"
-          icon={WifiOff}
-          message={t('reservations.offlineBooking')}
-        />
-      )}
-      {hasPriceChanged && (
-        <Banner
-          tone="warning"
-          message={t('reservations.priceChanged', {
-            oldPrice: formatMoney(attemptedPriceCents),
-            newPrice: formatMoney(quote.priceCents),
-          })}
-        />
-      )}
+      <FooterNotices>
+        {isOnline ? (
+          <ErrorBanner error={booking.bookingError} />
+        ) : (
+          <Banner
+            tone="warning"
+            icon={WifiOff}
+            message={t('reservations.offlineBooking')}
+          />
+        )}
+        {hasPriceChanged && (
+          <Banner
+            tone="warning"
+            message={t('reservations.priceChanged', {
+              oldPrice: formatMoney(attemptedPriceCents),
+              newPrice: formatMoney(quote.priceCents),
+            })}
+          />
+        )}
+      </FooterNotices>
       <Button
         label={
           quote

@@ -1,5 +1,6 @@
 // A ticket that the server has stored, with its reference and screen frame.
 
+import { useNavigation } from '@react-navigation/native';
 import type { Ticket } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import Banner from '../Banner';
@@ -14,8 +15,14 @@ interface SentTicketViewProps {
 
 export default function SentTicketView({ ticket }: SentTicketViewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Screen title={t('support.ticket.titles.sent')}>
+    <Screen
+      title={t('support.ticket.titles.sent')}
+      footer={
+        <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+      }
+    >
       <Banner
         tone="success"
         message={t('support.ticket.replyNotice', { email: ticket.email })}
@@ -24,10 +31,7 @@ export default function SentTicketView({ ticket }: SentTicketViewProps) {
       {ticket.attachmentMimeType !== null && (
         <AttachmentCard file={{ mimeType: ticket.attachmentMimeType }} />
       )}
-      <ListRow
-        title={t('support.ticket.reference')}
-        amount={ticket.reference}
-      />
+      <ListRow title={t('support.ticket.reference')} value={ticket.reference} />
     </Screen>
   );
 }

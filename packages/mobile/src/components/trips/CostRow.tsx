@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import SplitRow from '../SplitRow';
 import Touchable from '../Touchable';
 
 interface CostRowProps {
@@ -27,12 +28,15 @@ export default function CostRow({
     <>
       <Icon icon={icon} color="secondary" />
       <View style={styles.fill}>
-        <View style={styles.line}>
-          <AppText style={styles.fill}>{title}</AppText>
-          <AppText variant="strong" isNumeric>
-            {amount}
-          </AppText>
-        </View>
+        <SplitRow
+          trailing={
+            <AppText variant="strong" isNumeric>
+              {amount}
+            </AppText>
+          }
+        >
+          <AppText>{title}</AppText>
+        </SplitRow>
         <View style={styles.line}>
           <AppText
             variant="caption"

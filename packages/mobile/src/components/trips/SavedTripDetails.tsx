@@ -3,14 +3,13 @@
 import { sumTripLegs } from '@voiela/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { openNavigation } from '../../helpers/openNavigation';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
 import type { SavedTrip } from '../../stores/savedTripsStore';
-import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
+import SplitRow from '../SplitRow';
 import CostBreakdown from './CostBreakdown';
 import SheetScrollView from './SheetScrollView';
 import TotalAmount from './TotalAmount';
@@ -33,19 +32,16 @@ export default function SavedTripDetails({
 
   return (
     <SheetScrollView>
-      <View style={styles.header}>
-        <View style={styles.summary}>
-          <AppText role="heading" variant="heading">
-            {formatLength(totals)}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {outboundLeg.isEstimate
-              ? t('trips.plan.estimateNotice')
-              : formatVehicle(outboundLeg.vehicle)}
-          </AppText>
-        </View>
-        <TotalAmount totals={totals} />
-      </View>
+      <SplitRow trailing={<TotalAmount totals={totals} />}>
+        <AppText role="heading" variant="heading">
+          {formatLength(totals)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {outboundLeg.isEstimate
+            ? t('trips.plan.estimateNotice')
+            : formatVehicle(outboundLeg.vehicle)}
+        </AppText>
+      </SplitRow>
       <Button
         icon={Navigation}
         label={t('trips.plan.navigate')}
@@ -64,8 +60,3 @@ export default function SavedTripDetails({
     </SheetScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.m },
-  summary: { flex: 1 },
-});

@@ -2,11 +2,12 @@
 
 import type { TollSection } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
+import SplitRow from '../SplitRow';
 
 interface TollSectionLineProps {
   section: TollSection;
@@ -18,35 +19,35 @@ export default function TollSectionLine({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney } = useFormatters();
+  const price =
+    amountCents === null ? (
+      <AppText variant="label" color="warning">
+        {t('trips.costs.sectionUnpriced')}
+      </AppText>
+    ) : (
+      <AppText variant="label" color="secondary" isNumeric>
+        {formatMoney(amountCents)}
+      </AppText>
+    );
+
   return (
-    <View
+    <SplitRow
+      trailing={price}
       accessible
       style={[styles.line, { borderLeftColor: colors.hairline }]}
     >
-      <AppText variant="label" color="secondary" style={styles.name}>
+      <AppText variant="label" color="secondary">
         {name || t('trips.costs.unnamedSection')}
       </AppText>
-      {amountCents === null ? (
-        <AppText variant="label" color="warning">
-          {t('trips.costs.sectionUnpriced')}
-        </AppText>
-      ) : (
-        <AppText variant="label" color="secondary" isNumeric>
-          {formatMoney(amountCents)}
-        </AppText>
-      )}
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
   line: {
-    flexDirection: 'row',
-    gap: spacing.m,
     marginLeft: 10,
     paddingLeft: 22,
     paddingVertical: spacing.s,
     borderLeftWidth: 2,
   },
-  name: { flex: 1 },
 });

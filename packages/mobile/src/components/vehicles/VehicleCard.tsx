@@ -2,11 +2,10 @@
 
 import type { Vehicle } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
-import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Card from '../Card';
+import SplitRow from '../SplitRow';
 import StatusLabel from '../StatusLabel';
 import VehiclePicture from './VehiclePicture';
 
@@ -18,9 +17,16 @@ interface VehicleCardProps {
 export default function VehicleCard({ vehicle, onPress }: VehicleCardProps) {
   const { t } = useTranslation();
   const { formatVehicle } = useTripFormatters();
+  const picture = (
+    <VehiclePicture
+      vehicleClass={vehicle.vehicleClass}
+      isHighlighted={vehicle.isDefault}
+    />
+  );
+
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <View style={styles.body}>
+    <Card onPress={onPress}>
+      <SplitRow trailing={picture}>
         <AppText variant="strong">{vehicle.name}</AppText>
         <AppText variant="caption" color="secondary">
           {formatVehicle(vehicle)}
@@ -33,16 +39,7 @@ export default function VehicleCard({ vehicle, onPress }: VehicleCardProps) {
         {vehicle.isDefault && (
           <StatusLabel label={t('trips.vehicles.default')} tone="action" />
         )}
-      </View>
-      <VehiclePicture
-        vehicleClass={vehicle.vehicleClass}
-        isHighlighted={vehicle.isDefault}
-      />
+      </SplitRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
-  body: { flex: 1, gap: 2 },
-});

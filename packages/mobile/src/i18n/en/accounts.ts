@@ -9,6 +9,7 @@ export const accounts = {
   },
   plans: {
     title: 'Become a customer',
+    teaser: 'No tag yet?',
     intro: 'One tag for tolls and car parks, one invoice a month.',
     feeKind: {
       monthly: 'per tag, each month',
@@ -37,7 +38,7 @@ export const accounts = {
   activity: {
     consumption: 'Consumption',
     invoices: 'Invoices',
-    vehicles: 'Vehicles',
+    vehicles: 'My vehicles',
   },
   tag: {
     section: 'Tags',

@@ -5,7 +5,7 @@ export const support = {
     search: 'Search help',
     allTopics: 'All',
     emptyTitle: 'No answer found',
-    emptyMessage: 'Try fewer words, or write to us.',
+    emptyMessage: 'Try fewer words.',
   },
   contact: {
     title: 'Contact us',

@@ -9,6 +9,7 @@ export const accounts = {
   },
   plans: {
     title: 'Devenir client',
+    teaser: 'Pas encore de badge ?',
     intro:
       'Un seul badge pour les péages et les parkings, une seule facture par mois.',
     feeKind: {
@@ -38,7 +39,7 @@ export const accounts = {
   activity: {
     consumption: 'Consommation',
     invoices: 'Factures',
-    vehicles: 'Véhicules',
+    vehicles: 'Mes véhicules',
   },
   tag: {
     section: 'Badges',

@@ -7,7 +7,7 @@ export const home = {
     'Un badge pour l’autoroute et les parkings, une seule facture par mois.',
   expiredTitle: 'Session expirée',
   expiredMessage:
-    'Identifiez-vous pour retrouver vos dépenses et vos factures.',
+    'Reconnectez-vous pour retrouver vos dépenses et vos factures.',
   signInAgain: 'Se reconnecter',
   map: 'Explorer la carte',
   mapHint: 'Parkings, bornes, carburant et lavage',

@@ -4,14 +4,18 @@ export const menu = {
   failedTickets_other: '{{count}} demandes non envoyées',
   preferences: 'Préférences',
   navApp: 'Application de navigation',
+  navAppIntro:
+    'Elle s’ouvre avec votre destination quand vous touchez « Y aller ».',
   navApps: {
     system_maps: 'Celle du téléphone',
     google_maps: 'Google Maps',
     waze: 'Waze',
   },
   language: 'Langue',
+  languageIntro: 'Vos factures et vos relevés restent en français.',
   languages: { system: 'Automatique', fr: 'Français', en: 'English' },
   appearance: 'Apparence',
+  appearanceIntro: 'En automatique, Voielà suit le réglage du téléphone.',
   appearances: { system: 'Automatique', light: 'Claire', dark: 'Sombre' },
   application: 'Application',
   suggest: 'Proposer une amélioration',

@@ -5,7 +5,7 @@ export const support = {
     search: 'Rechercher dans l’aide',
     allTopics: 'Tout',
     emptyTitle: 'Aucune réponse trouvée',
-    emptyMessage: 'Essayez avec moins de mots, ou écrivez-nous.',
+    emptyMessage: 'Essayez avec moins de mots.',
   },
   contact: {
     title: 'Nous contacter',

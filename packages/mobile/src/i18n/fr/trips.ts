@@ -18,7 +18,7 @@ export const trips = {
     estimateNotice: 'Estimation pour une voiture',
     credits:
       'Itinéraires © les contributeurs d’OpenStreetMap. Tarifs : OpenTollData (ODbL) et sociétés d’autoroutes.',
-    navigate: 'Démarrer',
+    navigate: 'Y aller',
   },
   options: {
     fastest: 'Le plus rapide',

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
+import FooterNotices from '../../components/FooterNotices';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -28,7 +29,11 @@ export default function ExportDataScreen() {
       title={t('accounts.export.title')}
       footer={
         <>
-          <ErrorBanner error={error} />
+          {!!error && (
+            <FooterNotices>
+              <ErrorBanner error={error} />
+            </FooterNotices>
+          )}
           <Button
             label={t('accounts.export.save')}
             isLoading={pendingAction === 'exportFile'}

@@ -4,6 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import PlanCard from '../../components/account/PlanCard';
+import TagPicture from '../../components/account/TagPicture';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -36,6 +37,7 @@ export default function PlansScreen() {
       }
     >
       <AppText color="secondary">{t('accounts.plans.intro')}</AppText>
+      <TagPicture isActive />
       <LastUpdatedBanner query={plansQuery} />
       <QueryView query={plansQuery}>
         {plans => plans.map(plan => <PlanCard key={plan.code} plan={plan} />)}

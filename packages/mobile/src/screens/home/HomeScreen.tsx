@@ -16,6 +16,7 @@ import WordMark from '../../components/home/WordMark';
 import ListRow from '../../components/ListRow';
 import LiveParkingCards from '../../components/parking/LiveParkingCards';
 import Screen from '../../components/Screen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSessionStatus } from '../../hooks/useSession';
 import { invalidateUserQueries } from '../../hooks/useUserQuery';
 import { spacing } from '../../theme/theme';
@@ -24,6 +25,7 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sessionStatus = useSessionStatus();
+  const isLargeText = useIsLargeText();
   const isSignedIn = sessionStatus === 'signed_in';
   const openTab = (screen: 'Map' | 'Account') =>
     navigation.navigate('Tabs', { screen });
@@ -37,7 +39,7 @@ export default function HomeScreen() {
       {isSignedIn && <SubscriberSummary />}
       {sessionStatus === 'visitor' && <VisitorOffer />}
       {sessionStatus === 'expired' && <ExpiredSessionCard />}
-      <View style={styles.shortcuts}>
+      <View style={[styles.shortcuts, !isLargeText && styles.row]}>
         <ShortcutCard
           icon={MapPin}
           title={t('home.map')}
@@ -75,5 +77,6 @@ export default function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: spacing.m },
+  shortcuts: { gap: spacing.m },
+  row: { flexDirection: 'row' },
 });

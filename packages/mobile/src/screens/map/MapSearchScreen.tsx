@@ -55,7 +55,11 @@ export default function MapSearchScreen({ route }: MapSearchScreenProps) {
         onAreaPress={searchVisibleArea}
         onNearMePress={searchNearUser}
       />
-      <MapSheet stop={sheet.stop} onStopChange={sheet.setStop}>
+      <MapSheet
+        snapPoints={sheet.snapPoints}
+        stop={sheet.stop}
+        onStopChange={sheet.setStop}
+      >
         <SearchSheetContent
           search={search}
           sheet={sheet}

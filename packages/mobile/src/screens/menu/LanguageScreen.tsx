@@ -1,6 +1,7 @@
 // Chooses the app's language.
 
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import ChoiceList from '../../components/ChoiceList';
 import Screen from '../../components/Screen';
 import { useSettings } from '../../hooks/useSettings';
@@ -11,6 +12,7 @@ export default function LanguageScreen() {
   const { settings, updateSettings } = useSettings();
   return (
     <Screen title={t('menu.language')}>
+      <AppText color="secondary">{t('menu.languageIntro')}</AppText>
       <ChoiceList
         values={LANGUAGE_SETTINGS}
         selectedValue={settings.language}

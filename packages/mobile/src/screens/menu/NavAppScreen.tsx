@@ -1,6 +1,7 @@
 // Chooses the app that Navigate opens.
 
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import ChoiceList from '../../components/ChoiceList';
 import Screen from '../../components/Screen';
 import { useSettings } from '../../hooks/useSettings';
@@ -11,6 +12,7 @@ export default function NavAppScreen() {
   const { settings, updateSettings } = useSettings();
   return (
     <Screen title={t('menu.navApp')}>
+      <AppText color="secondary">{t('menu.navAppIntro')}</AppText>
       <ChoiceList
         values={NAV_APPS}
         selectedValue={settings.navApp}

@@ -14,16 +14,20 @@ export default function HelpScreen() {
   const navigation = useNavigation();
   const helpQuery = useHelpArticles();
   return (
-    <Screen title={t('support.help.title')}>
+    <Screen
+      title={t('support.help.title')}
+      footer={
+        <Button
+          variant="secondary"
+          icon={MessageSquareText}
+          label={t('support.contact.title')}
+          onPress={() => navigation.navigate('Contact')}
+        />
+      }
+    >
       <QueryView query={helpQuery}>
         {articles => <HelpBrowser articles={articles} />}
       </QueryView>
-      <Button
-        variant="secondary"
-        icon={MessageSquareText}
-        label={t('support.contact.title')}
-        onPress={() => navigation.navigate('Contact')}
-      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
+import FooterNotices from '../../components/FooterNotices';
 import FormField from '../../components/FormField';
 import Screen from '../../components/Screen';
 import { useSuggestionForm } from '../../hooks/useSuggestionForm';
@@ -18,7 +19,11 @@ export default function SuggestionScreen() {
       title={t('support.suggestion.title')}
       footer={
         <>
-          <ErrorBanner error={form.error} />
+          {!!form.error && (
+            <FooterNotices>
+              <ErrorBanner error={form.error} />
+            </FooterNotices>
+          )}
           <Button
             label={t('support.send')}
             isLoading={form.isPending}

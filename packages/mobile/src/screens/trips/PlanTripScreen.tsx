@@ -72,6 +72,7 @@ export default function PlanTripScreen({ route }: PlanTripScreenProps) {
         onSwap={endpoints.swapEndpoints}
       />
       <MapSheet
+        snapPoints={sheet.snapPoints}
         stop={endpoints.editedName ? 'expanded' : sheet.stop}
         onStopChange={changeStop}
       >

@@ -43,7 +43,11 @@ export default function SavedTripScreen({ route }: SavedTripScreenProps) {
         padding={sheet.mapPadding}
       />
       <EndpointsBar endpoints={outboundLeg} />
-      <MapSheet stop={sheet.stop} onStopChange={sheet.setStop}>
+      <MapSheet
+        snapPoints={sheet.snapPoints}
+        stop={sheet.stop}
+        onStopChange={sheet.setStop}
+      >
         <SavedTripDetails
           trip={trip}
           onUpdate={updateTrip}

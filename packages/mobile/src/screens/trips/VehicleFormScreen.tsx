@@ -6,8 +6,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
+import ChoiceCard from '../../components/ChoiceCard';
 import FormField from '../../components/FormField';
 import Screen from '../../components/Screen';
 import FuelField from '../../components/vehicles/FuelField';
@@ -81,15 +80,13 @@ export default function VehicleFormScreen({ route }: VehicleFormScreenProps) {
           control={control}
           name="isDefault"
           render={({ field }) => (
-            <ChipRow>
-              <Chip
-                role="checkbox"
-                icon={Star}
-                label={t('trips.vehicles.makeDefault')}
-                isSelected={field.value}
-                onPress={() => field.onChange(!field.value)}
-              />
-            </ChipRow>
+            <ChoiceCard
+              role="switch"
+              icon={Star}
+              title={t('trips.vehicles.makeDefault')}
+              isSelected={field.value}
+              onPress={() => field.onChange(!field.value)}
+            />
           )}
         />
       )}

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing } from '../../theme/theme';
+import { spacing } from '../theme/theme';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.3;
 
