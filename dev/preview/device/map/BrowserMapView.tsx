@@ -19,6 +19,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import BrowserMarker from './BrowserMarker';
 import { createMapStyle } from './createMapStyle';
 import { drawBlockPattern } from './drawBlockPattern';
@@ -60,6 +61,7 @@ export default function BrowserMapView({
   onMarkerPress,
   onBoundsChange,
 }: MapViewProps) {
+  const { i18n } = useTranslation();
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibreMap>(null);
   const [map, setMap] = useState<MapLibreMap>();
@@ -128,7 +130,9 @@ export default function BrowserMapView({
   return (
     <div ref={containerRef} className="map-view" data-testid="map">
       <small className="map-attribution" style={{ bottom: padding.bottom }}>
-        Roads and prices are a demo
+        {i18n.language === 'fr'
+          ? 'Routes et prix de démonstration'
+          : 'Roads and prices are a demo'}
       </small>
       {map &&
         markers.map(marker => (

@@ -19,7 +19,7 @@
 
 .map-attribution {
   position: absolute;
-  z-index: 1;
+  z-index: 2;
   margin: 4px 16px;
   padding: 1px 6px;
   border-radius: 6px;

@@ -1,6 +1,6 @@
 // Limits a footer's banners, so that large text cannot push its buttons off screen.
 
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../theme/theme';
 
@@ -12,10 +12,17 @@ interface FooterNoticesProps {
 
 export default function FooterNotices({ children }: FooterNoticesProps) {
   const { height } = useWindowDimensions();
+  const [isEmpty, setIsEmpty] = useState(false);
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
+      onContentSizeChange={(_, contentHeight) =>
+        setIsEmpty(contentHeight === 0)
+      }
+      style={[
+        { maxHeight: height * MAX_WINDOW_HEIGHT_RATIO },
+        isEmpty && styles.empty,
+      ]}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -23,4 +30,8 @@ export default function FooterNotices({ children }: FooterNoticesProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.s } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.s },
+  // Cancels the footer's gap.
+  empty: { marginBottom: -spacing.s },
+});

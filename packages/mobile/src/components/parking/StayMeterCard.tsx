@@ -28,7 +28,7 @@ export default function StayMeterCard({ session, phase }: StayMeterCardProps) {
 
   return (
     <HeroCard>
-      <AppText variant="section" color="onHeroSecondary">
+      <AppText variant="label" color="onHeroSecondary">
         {t(`parking.phases.${phase}`)}
       </AppText>
       <AppText role="timer" variant="hero" color="onHero" isNumeric>

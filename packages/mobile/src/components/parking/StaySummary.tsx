@@ -42,7 +42,7 @@ export default function StaySummary({ session }: StaySummaryProps) {
       }
     >
       <HeroCard>
-        <AppText variant="section" color="onHeroSecondary">
+        <AppText variant="label" color="onHeroSecondary">
           {t('parking.phases.closed')}
         </AppText>
         <AppText variant="hero" color="onHero" isNumeric>

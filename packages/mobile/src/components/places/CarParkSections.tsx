@@ -2,9 +2,10 @@
 
 import type { CarParkPlace, PartnerParkingPlace } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
 import Banner from '../Banner';
 import ListRow from '../ListRow';
+import TariffSteps from '../parking/TariffSteps';
+import ReservationSteps from '../reservations/ReservationSteps';
 import Section from '../Section';
 
 interface CarParkSectionsProps {
@@ -13,11 +14,11 @@ interface CarParkSectionsProps {
 
 export default function CarParkSections({ place }: CarParkSectionsProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  if (place.kind === 'partner_parking')
-    return <Banner message={t('places.partner.notice')} />;
+
+  if (place.kind === 'partner_parking') return <ReservationSteps />;
 
   const { isFree, tariffSteps, hasEntryButton } = place.details;
+  const hasTariff = !isFree && tariffSteps.length > 0;
   const acceptedNotice = hasEntryButton ? 'button' : 'tagOnly';
   return (
     <>
@@ -27,19 +28,12 @@ export default function CarParkSections({ place }: CarParkSectionsProps) {
           `places.carPark.notices.${place.tagCompatible ? acceptedNotice : 'noTag'}`
         )}
       />
-      <Section title={t('places.carPark.tariff')}>
+      <Section title={t('places.carPark.tariff')} hasGap={hasTariff}>
         {isFree && <ListRow title={t('places.free')} />}
         {!isFree && tariffSteps.length === 0 && (
           <ListRow title={t('places.priceNotPublished')} />
         )}
-        {!isFree &&
-          tariffSteps.map(({ maxHours, priceCents }) => (
-            <ListRow
-              key={maxHours}
-              title={t('places.carPark.upToHours', { hours: maxHours })}
-              amount={formatMoney(priceCents)}
-            />
-          ))}
+        {hasTariff && <TariffSteps steps={tariffSteps} />}
       </Section>
     </>
   );

@@ -3,6 +3,7 @@
 import type { Place } from '@voiela/shared';
 import { StyleSheet, View } from 'react-native';
 import { getPlaceFacts } from '../../helpers/placeFacts';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlaceFormatContext } from '../../hooks/usePlaceFormatContext';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
@@ -13,13 +14,14 @@ interface PlaceFactsProps {
 }
 
 export default function PlaceFacts({ place }: PlaceFactsProps) {
+  const isLargeText = useIsLargeText();
   const facts = getPlaceFacts(place, usePlaceFormatContext());
   if (facts.length === 0) return null;
 
   return (
     <View style={styles.row}>
       {facts.map(({ value, label }) => (
-        <Card key={label} style={styles.tile}>
+        <Card key={label} style={[styles.tile, !isLargeText && styles.column]}>
           <View accessible>
             <AppText variant="heading">{value}</AppText>
             <AppText variant="caption" color="secondary">
@@ -34,5 +36,6 @@ export default function PlaceFacts({ place }: PlaceFactsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
-  tile: { flexGrow: 1, flexBasis: 104, padding: spacing.m },
+  tile: { flexGrow: 1, maxWidth: '100%', padding: spacing.m },
+  column: { flexBasis: 104 },
 });

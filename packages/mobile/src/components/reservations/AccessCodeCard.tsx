@@ -16,12 +16,13 @@ export default function AccessCodeCard({ accessCode }: AccessCodeCardProps) {
   const { t } = useTranslation();
   return (
     <HeroCard>
-      <AppText variant="section" color="onHeroSecondary">
+      <AppText variant="label" color="onHeroSecondary">
         {t('reservations.accessCode')}
       </AppText>
       <AppText
         selectable
         isNumeric
+        maxFontSizeMultiplier={1}
         testID="access-code"
         variant="title"
         color="onHero"

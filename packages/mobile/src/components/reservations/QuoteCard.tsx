@@ -45,7 +45,7 @@ export default function QuoteCard({
   }
   return (
     <Card style={styles.card}>
-      <AppText variant="section" color="secondary">
+      <AppText variant="label" color="secondary">
         {t('reservations.payAtCarPark')}
       </AppText>
       <View style={styles.prices}>

@@ -49,6 +49,7 @@ export default function EndpointsBar({
         <AppText
           color={label ? 'text' : 'secondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.fill}
         >
           {label ?? role}

@@ -26,5 +26,5 @@ export default function EstimateNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { justifyContent: 'center', paddingLeft: spacing.xs },
+  notice: { flexShrink: 1, justifyContent: 'center', paddingLeft: spacing.xs },
 });

@@ -2,11 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { sumTripLegs } from '@voiela/shared';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { useSavedTrips } from '../../hooks/useSavedTrips';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
 import type { SavedTrip } from '../../stores/savedTripsStore';
-import AppText from '../AppText';
 import ListRow from '../ListRow';
 import Section from '../Section';
 import SwipeRow from '../SwipeRow';
@@ -42,9 +42,13 @@ export default function SavedTripsSection() {
   }
 
   return (
-    <Section title={t('trips.saved.title')} hasGap={trips.length === 0}>
+    <Section title={t('trips.saved.title')}>
       {trips.length === 0 && (
-        <AppText color="secondary">{t('trips.saved.empty')}</AppText>
+        <ListRow
+          icon={Bookmark}
+          title={t('trips.saved.emptyTitle')}
+          subtitle={t('trips.saved.empty')}
+        />
       )}
       {trips.map(renderTrip)}
     </Section>

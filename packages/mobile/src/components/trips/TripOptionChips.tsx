@@ -3,7 +3,9 @@
 import Car from 'lucide-react-native/icons/car';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { TripPlanner } from '../../hooks/useTripPlanner';
+import { spacing } from '../../theme/theme';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import EstimateNotice from './EstimateNotice';
@@ -14,15 +16,27 @@ interface TripOptionChipsProps {
 
 export default function TripOptionChips({ planner }: TripOptionChipsProps) {
   const { t } = useTranslation();
+  const returnTripChip = (
+    <Chip
+      role="checkbox"
+      icon={Repeat}
+      label={t('trips.plan.returnTrip')}
+      isSelected={planner.isReturnTrip}
+      onPress={() => planner.setIsReturnTrip(!planner.isReturnTrip)}
+    />
+  );
+
+  if (!planner.vehicle) {
+    return (
+      <View style={styles.row}>
+        {returnTripChip}
+        <EstimateNotice />
+      </View>
+    );
+  }
   return (
     <ChipRow>
-      <Chip
-        role="checkbox"
-        icon={Repeat}
-        label={t('trips.plan.returnTrip')}
-        isSelected={planner.isReturnTrip}
-        onPress={() => planner.setIsReturnTrip(!planner.isReturnTrip)}
-      />
+      {returnTripChip}
       {planner.vehicles.map(({ id, name }) => (
         <Chip
           key={id}
@@ -32,7 +46,10 @@ export default function TripOptionChips({ planner }: TripOptionChipsProps) {
           onPress={() => planner.setVehicleId(id)}
         />
       ))}
-      {!planner.vehicle && <EstimateNotice />}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+});

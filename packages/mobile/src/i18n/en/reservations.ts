@@ -1,5 +1,20 @@
 export const reservations = {
   reserve: 'Reserve',
+  steps: {
+    title: 'How it works',
+    reserve: {
+      title: 'Choose your times',
+      detail: 'You see the price and the saving before you confirm.',
+    },
+    enter: {
+      title: 'Enter with your code',
+      detail: 'It stays readable in the app, even without a network.',
+    },
+    pay: {
+      title: 'Pay at the car park',
+      detail: 'Cancellation is free until your arrival.',
+    },
+  },
   formTitle: 'Reserve parking',
   from: 'Arrival',
   to: 'Departure',

@@ -82,6 +82,7 @@ export const trips = {
   },
   saved: {
     title: 'Saved trips',
+    emptyTitle: 'No trips',
     empty: 'Save a trip to find it here, even offline.',
     done: 'Saved',
     savedOn: 'Priced on {{date}}',

@@ -1,5 +1,20 @@
 export const reservations = {
   reserve: 'Réserver',
+  steps: {
+    title: 'Comment ça marche',
+    reserve: {
+      title: 'Choisissez vos horaires',
+      detail: 'Le prix et la remise s’affichent avant de confirmer.',
+    },
+    enter: {
+      title: 'Entrez avec votre code',
+      detail: 'Il reste lisible dans l’application, même sans réseau.',
+    },
+    pay: {
+      title: 'Payez au parking',
+      detail: 'L’annulation est gratuite jusqu’à l’arrivée.',
+    },
+  },
   formTitle: 'Réserver une place',
   from: 'Arrivée',
   to: 'Départ',

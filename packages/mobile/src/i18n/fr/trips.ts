@@ -82,6 +82,7 @@ export const trips = {
   },
   saved: {
     title: 'Trajets enregistrés',
+    emptyTitle: 'Aucun trajet',
     empty: 'Enregistrez un trajet pour le retrouver ici, même hors ligne.',
     done: 'Enregistré',
     savedOn: 'Prix calculés le {{date}}',
