@@ -54,7 +54,7 @@ describe('results', () => {
     addStation('Récente', 1800);
     await openFuelMap();
     expect(
-      await screen.findByLabelText(/^Récente, 1,800.*1 autre lieu/)
+      await screen.findByLabelText(/^Récente, 1,80\s€, \+1 autre lieu/)
     ).toBeVisible();
   });
 

@@ -227,14 +227,14 @@ describe('a stay that another phone started 90 minutes ago', () => {
 
   test('sends a queued exit when its user signs in again', async () => {
     await queueExitThenExpireSignIn();
-    await pressButton('Me reconnecter');
+    await pressButton('Se reconnecter');
     await submitSignInForm(subscriber);
     expect(await screen.findByText(SUMMARY_TEXT)).toBeVisible();
   });
 
   test('does not send a queued exit as another user', async () => {
     await queueExitThenExpireSignIn();
-    await pressButton('Me reconnecter');
+    await pressButton('Se reconnecter');
     app.server.requestLog.length = 0;
     await submitSignInForm(app.server.auth.createSubscriber());
     await screen.findByText('Voir ma consommation');

@@ -1,8 +1,8 @@
 // The sign-in form, with its screen frame.
 
 import { useNavigation } from '@react-navigation/native';
+import Nfc from 'lucide-react-native/icons/nfc';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   buildNextKeyProps,
   EMAIL_INPUT_PROPS,
@@ -17,6 +17,7 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import FormField from '../FormField';
+import LinkCard from '../LinkCard';
 import Screen from '../Screen';
 import SubmitFooter from './SubmitFooter';
 
@@ -58,20 +59,19 @@ export default function SignInForm() {
         returnKeyType="go"
         onSubmitEditing={submission.submitForm}
       />
-      <View>
-        <Button
-          variant="plain"
-          label={t('accounts.signIn.forgotPassword')}
-          onPress={openForgotPassword}
+      <Button
+        variant="plain"
+        label={t('accounts.signIn.forgotPassword')}
+        onPress={openForgotPassword}
+      />
+      {!isExpired && (
+        <LinkCard
+          icon={Nfc}
+          title={t('accounts.plans.title')}
+          subtitle={t('accounts.plans.teaser')}
+          onPress={() => navigation.navigate('Plans')}
         />
-        {!isExpired && (
-          <Button
-            variant="plain"
-            label={t('accounts.plans.title')}
-            onPress={() => navigation.navigate('Plans')}
-          />
-        )}
-      </View>
+      )}
     </Screen>
   );
 }

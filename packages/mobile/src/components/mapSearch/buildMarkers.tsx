@@ -19,10 +19,11 @@ export function buildPlaceMarker(
   // Grey marks an outdated or missing price, a full station or a refused tag.
   const tone =
     best.status && best.status.tone !== 'success' ? 'secondary' : 'action';
+  // Voice control needs the label to hold the pin's text as it is drawn.
   const descriptions = [
     best.name,
-    best.value,
     best.status?.label,
+    best.pinLabel ?? best.value,
     otherCount > 0 && t('places.search.otherPlaces', { count: otherCount }),
   ];
 

@@ -24,8 +24,8 @@ export const places = {
     showList: 'Show the list',
     showMap: 'Show the map',
     yourPosition: 'Your position',
-    otherPlaces_one: 'and {{count}} other place',
-    otherPlaces_other: 'and {{count}} other places',
+    otherPlaces_one: '+{{count}} other place',
+    otherPlaces_other: '+{{count}} other places',
     sameSpot: '{{count}} places at this spot',
     summary: '{{places}} within {{radius}}',
     truncated:
@@ -99,15 +99,12 @@ export const places = {
         'Tag accepted at the barrier. Opening it from the app is not offered here.',
       noTag: 'This car park does not accept the tag.',
     },
-    tariff: 'Prices',
+    tariff: 'Tariff',
     forHours: 'for {{hours}} h',
-    upToHours: 'Up to {{hours}} h',
   },
   partner: {
     saving: '−{{percent}}%',
     atBest: 'best saving',
-    notice:
-      'Reserve your space ahead and pay at the car park. The price depends on your dates.',
   },
   hours: {
     title: 'Opening hours',

@@ -66,7 +66,7 @@ export const parking = {
     'Votre demande de sortie attend. Reconnectez-vous pour l’envoyer, ou utilisez l’interphone.',
   signedOut:
     'Votre session a expiré. Pour sortir, il faudra vous reconnecter ou utiliser l’interphone.',
-  signIn: 'Me reconnecter',
+  signIn: 'Se reconnecter',
   exitExpired:
     'Votre demande est arrivée trop tard pour ouvrir la barrière. Appuyez de nouveau sur Sortir quand vous êtes devant elle.',
   farExitTitle: 'Ouvrir la barrière de sortie ?',

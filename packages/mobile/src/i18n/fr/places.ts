@@ -24,8 +24,8 @@ export const places = {
     showList: 'Afficher la liste',
     showMap: 'Afficher la carte',
     yourPosition: 'Votre position',
-    otherPlaces_one: 'et {{count}} autre lieu',
-    otherPlaces_other: 'et {{count}} autres lieux',
+    otherPlaces_one: '+{{count}} autre lieu',
+    otherPlaces_other: '+{{count}} autres lieux',
     sameSpot: '{{count}} lieux à cet endroit',
     summary: '{{places}} dans un rayon de {{radius}}',
     truncated:
@@ -101,15 +101,12 @@ export const places = {
         'Badge accepté à la barrière. L’ouverture depuis l’application n’est pas proposée ici.',
       noTag: 'Ce parking n’accepte pas le badge.',
     },
-    tariff: 'Tarifs',
+    tariff: 'Tarif',
     forHours: 'pour {{hours}} h',
-    upToHours: 'Jusqu’à {{hours}} h',
   },
   partner: {
     saving: '−{{percent}} %',
     atBest: 'remise max.',
-    notice:
-      'Réservez votre place à l’avance et payez au parking. Le prix dépend de vos dates.',
   },
   hours: {
     title: 'Horaires',
