@@ -35,3 +35,8 @@
 .map-view ~ div:has([data-testid='map-sheet-handle']) {
   overflow: clip !important;
 }
+
+/* A phone's scroll gesture raises the sheet. A mouse wheel must reach its end without that. */
+#root [data-testid='trip-sheet-content'] {
+  margin-bottom: 40vh;
+}

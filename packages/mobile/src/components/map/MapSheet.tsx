@@ -1,7 +1,13 @@
 // The bottom sheet over a full-bleed map. useMapSheet holds its state.
 
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { SHEET_STOPS, type SheetStop } from '../../hooks/useMapSheet';
 import MapSheetBackground from './MapSheetBackground';
@@ -32,6 +38,11 @@ export default function MapSheet({
   }, [index]);
   useBackHandler(stop === 'expanded', () => onStopChange('half'));
 
+  const renderHandle = useCallback(
+    () => <MapSheetHandle stopIndex={index} />,
+    [index]
+  );
+
   function handleChange(newIndex: number): void {
     const newStop = SHEET_STOPS[newIndex];
     if (newStop && newStop !== stop) onStopChange(newStop);
@@ -49,7 +60,7 @@ export default function MapSheet({
       animateOnMount={false}
       enableDynamicSizing={false}
       backgroundComponent={MapSheetBackground}
-      handleComponent={MapSheetHandle}
+      handleComponent={renderHandle}
       onChange={handleChange}
     >
       {children}

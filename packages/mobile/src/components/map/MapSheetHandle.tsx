@@ -1,13 +1,39 @@
-// The map sheet's slim drag handle.
+// The map sheet's slim drag handle. A screen reader adjusts it without a drag.
 
-import { StyleSheet, View } from 'react-native';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { SHEET_STOPS } from '../../hooks/useMapSheet';
 import { radii, spacing } from '../../theme/theme';
 
-export default function MapSheetHandle() {
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface MapSheetHandleProps {
+  stopIndex: number;
+}
+
+export default function MapSheetHandle({ stopIndex }: MapSheetHandleProps) {
+  const { t } = useTranslation();
+  const sheet = useBottomSheet();
   const { colors } = useTheme();
+
+  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const newIndex =
+      stopIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (SHEET_STOPS[newIndex]) sheet.snapToIndex(newIndex);
+  }
+
   return (
     <View
+      accessible
+      role="slider"
+      aria-label={t('common.sheetHeight')}
+      aria-valuemin={0}
+      aria-valuemax={SHEET_STOPS.length - 1}
+      aria-valuenow={stopIndex}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={handleAction}
       testID="map-sheet-handle"
       style={[styles.handle, { backgroundColor: colors.secondary }]}
     />

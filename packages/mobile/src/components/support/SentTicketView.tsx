@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ticket } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import Banner from '../Banner';
+import Button from '../Button';
 import ListRow from '../ListRow';
 import Screen from '../Screen';
 import AttachmentCard from './AttachmentCard';

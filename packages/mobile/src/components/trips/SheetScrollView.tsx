@@ -14,7 +14,10 @@ export default function SheetScrollView({ children }: SheetScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View style={[styles.content, { paddingBottom: bottom + spacing.xl }]}>
+      <View
+        testID="trip-sheet-content"
+        style={[styles.content, { paddingBottom: bottom + spacing.xl }]}
+      >
         {children}
       </View>
     </BottomSheetScrollView>

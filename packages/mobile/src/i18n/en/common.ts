@@ -21,6 +21,7 @@ export const common = {
   discardMessage: 'What you typed will not be saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  sheetHeight: 'Sheet height',
   clearSearch: 'Clear search',
   showPassword: 'Show what I typed',
   hidePassword: 'Hide what I typed',

@@ -22,6 +22,7 @@ export const common = {
   discardMessage: 'Ce que vous avez saisi ne sera pas enregistré.',
   discard: 'Abandonner',
   keepEditing: 'Continuer la saisie',
+  sheetHeight: 'Hauteur du volet',
   clearSearch: 'Effacer la recherche',
   showPassword: 'Afficher la saisie',
   hidePassword: 'Masquer la saisie',
