@@ -11,7 +11,7 @@ import { useFormatters } from './useFormatters';
 import { useVehicles } from './useVehicles';
 
 /** The form holds the consumption as typed; the schema casts it to a number. */
-export type VehicleFormValues = Omit<Vehicle, 'consumptionPer100'> & {
+type VehicleFormValues = Omit<Vehicle, 'consumptionPer100'> & {
   consumptionPer100: string | number;
 };
 

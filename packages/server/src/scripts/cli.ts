@@ -29,4 +29,4 @@ export const COMMAND_GROUPS = {
   user: "Manage a subscriber's sign-in",
 };
 
-export type CommandGroup = keyof typeof COMMAND_GROUPS;
+type CommandGroup = keyof typeof COMMAND_GROUPS;

@@ -2,7 +2,6 @@ import * as yup from 'yup';
 import { dateSchema, monthSchema, uuidSchema } from '../core';
 
 export const REPORT_FORMATS = ['pdf', 'csv'] as const;
-export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
 /** A passage_id or a parking session's UUID. */
 export const chargeIdSchema = yup

@@ -37,7 +37,7 @@ export interface TollPassage extends ChargeBase {
 }
 
 /** A closed parking session. `id` is the session's id, plus "-R" for a rebilling. */
-export interface ParkingCharge extends ChargeBase {
+interface ParkingCharge extends ChargeBase {
   kind: 'parking';
   carParkId: string;
   carParkName: string;

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { createTextSchema, latitudeSchema, longitudeSchema } from '../core';
 
-export const MAX_GEOCODE_QUERY_LENGTH = 200;
+const MAX_GEOCODE_QUERY_LENGTH = 200;
 
 export const geocodeQuerySchema = yup
   .object({

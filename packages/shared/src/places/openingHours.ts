@@ -1,6 +1,6 @@
 /** ISO 8601 numbering: 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+type Weekday = (typeof WEEKDAYS)[number];
 
 /** Local HH:MM times. `closes` may be "24:00", or precede `opens` overnight. */
 export interface OpeningPeriod {

@@ -4,7 +4,7 @@ import { CONNECTORS, FUEL_GRADES, PLACE_KINDS } from './vocabulary';
 
 export const DEFAULT_SEARCH_RADIUS_M = 5_000;
 export const MAX_SEARCH_RADIUS_M = 50_000;
-export const DEFAULT_PLACE_LIMIT = 100;
+const DEFAULT_PLACE_LIMIT = 100;
 export const MAX_PLACE_LIMIT = 500;
 
 /** The query of `GET /places`. A filter meant for another kind is ignored. */

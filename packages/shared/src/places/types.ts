@@ -93,7 +93,7 @@ export interface CarParkDetails extends CommonDetails {
   hasEntryButton: boolean;
 }
 
-export interface PartnerParkingDetails extends CommonDetails {
+interface PartnerParkingDetails extends CommonDetails {
   capacity: number | null;
   /** The partner's best saving on the public rate. */
   maxSavingPercent: number | null;

@@ -4,7 +4,7 @@ import {
   type LocalizedText,
 } from '../core';
 
-export interface HelpTopic {
+interface HelpTopic {
   id: string;
   title: LocalizedText;
 }

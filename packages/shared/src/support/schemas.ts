@@ -7,8 +7,8 @@ import {
   visitorSecretSchema,
 } from '../core';
 
-export const MAX_TICKET_SUBJECT_LENGTH = 200;
-export const MAX_SUPPORT_TEXT_LENGTH = 5000;
+const MAX_TICKET_SUBJECT_LENGTH = 200;
+const MAX_SUPPORT_TEXT_LENGTH = 5000;
 
 const subjectSchema = createTextSchema(MAX_TICKET_SUBJECT_LENGTH).transform(
   (value: unknown) =>

@@ -2,7 +2,7 @@ import { computeEnergyCostCents } from './energy';
 import type { TollSection, TripPlan, TripRoute, UnitPrice } from './types';
 
 /** `partial`: the amount is a minimum. `unknown`: no section is priced. */
-export type TollStatus = 'none' | 'complete' | 'partial' | 'unknown';
+type TollStatus = 'none' | 'complete' | 'partial' | 'unknown';
 
 /** The totals of a one-way trip, or of both legs of a return trip. */
 export interface TripTotals {

@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-export type PinTone = 'action' | 'success' | 'warning' | 'secondary' | 'text';
+type PinTone = 'action' | 'success' | 'warning' | 'secondary' | 'text';
 
 interface PillPinProps {
   label?: string;

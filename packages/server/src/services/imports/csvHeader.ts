@@ -13,7 +13,7 @@ export interface CsvHeader {
 }
 
 /** Ignores case, accents, spaces and punctuation: "Tag Number" is tag_number. */
-export function normalizeColumnName(name: string): string {
+function normalizeColumnName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 

@@ -57,7 +57,7 @@ export const partnerRefusalSchema = yup
   .strict();
 
 export type PartnerCarPark = yup.InferType<typeof partnerCarParkSchema>;
-export type PartnerRefusal = yup.InferType<typeof partnerRefusalSchema>;
+type PartnerRefusal = yup.InferType<typeof partnerRefusalSchema>;
 
 export interface PartnerQuoteRequest extends ReservationPeriod {
   carParkId: string;

@@ -29,7 +29,7 @@ export const STAGED_COLUMNS = `id, kind, source, source_ref, name, address, lat,
   lng, tag_compatible, barrier_ref, max_height_cm, match_key, precedence,
   charge_point_ids, offers, details`;
 
-export function computePlaceId({
+function computePlaceId({
   source,
   kind,
   sourceRef,
