@@ -3,7 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 
 // Chromium logs every 4xx response and dropped connection, which tests cause on purpose.
-const IGNORED_CONSOLE_PATTERN = /^Failed to load resource|GL Driver Message/;
+// Reanimated's development build announces the reduced motion that e2e/screens sets.
+const IGNORED_CONSOLE_PATTERN =
+  /^Failed to load resource|GL Driver Message|Reduced motion setting/;
 
 export const test = baseTest.extend<{ app: AppDriver }>({
   baseURL: process.env.PREVIEW_URL,

@@ -48,7 +48,7 @@
   gap: 8px;
   align-items: center;
   justify-content: space-between;
-  min-height: 30px;
+  min-height: 36px;
 }
 .panel code {
   user-select: all;
