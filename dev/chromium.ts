@@ -1,6 +1,22 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+// This list replaces Playwright's own, so it repeats the entries that stop
+// background requests. The address bar's pages cost a CPU second per context.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -20,7 +36,11 @@ export function getChromiumLaunchOptions() {
   // SwiftShader gives the map WebGL on a machine without a GPU.
   return {
     executablePath: findChromium(),
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }
 
