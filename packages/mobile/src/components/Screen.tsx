@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { spacing } from '../theme/theme';
-import AppText from './AppText';
+import PageTitle from './PageTitle';
 import ScreenFrame from './ScreenFrame';
 
 interface ScreenProps {
@@ -31,9 +31,7 @@ export default function Screen({
         contentContainerStyle={styles.content}
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       >
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
+        <PageTitle>{title}</PageTitle>
         {children}
       </ScrollView>
     </ScreenFrame>

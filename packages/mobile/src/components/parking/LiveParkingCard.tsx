@@ -10,6 +10,7 @@ import {
   getParkingPhase,
   TONE_BY_PHASE,
 } from '../../helpers/parkingDisplay';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStayMeter } from '../../hooks/useParkingSessions';
 import type { TrackedSession } from '../../stores/parkingStore';
@@ -56,7 +57,7 @@ export default function LiveParkingCard({ tracked }: LiveParkingCardProps) {
           </AppText>
         </View>
         <AppText variant="caption" color="secondary">
-          {session.carPark.name} · {session.plate}
+          {toDisplayCase(session.carPark.name)} · {session.plate}
         </AppText>
       </View>
       <Icon icon={ChevronRight} color="secondary" size={18} />

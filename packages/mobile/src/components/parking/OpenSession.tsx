@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isStayRunning } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { getParkingPhase } from '../../helpers/parkingDisplay';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useParkingExit } from '../../hooks/useParkingExit';
@@ -70,7 +71,7 @@ export default function OpenSession({
   );
 
   return (
-    <Screen title={session.carPark.name} footer={footer}>
+    <Screen title={toDisplayCase(session.carPark.name)} footer={footer}>
       {phase !== 'entry_failed' && (
         <StayMeterCard session={session} phase={phase} />
       )}

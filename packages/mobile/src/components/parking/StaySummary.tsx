@@ -5,6 +5,7 @@ import { MINUTE_MS, type ParkingSession } from '@voiela/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useMarkSummarySeen,
@@ -31,7 +32,7 @@ export default function StaySummary({ session }: StaySummaryProps) {
 
   return (
     <Screen
-      title={session.carPark.name}
+      title={toDisplayCase(session.carPark.name)}
       footer={
         <Button
           label={t('parking.done')}

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   steps: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    gap: spacing.s,
     paddingHorizontal: spacing.s,
     paddingVertical: spacing.m,
     borderRadius: radii.m,

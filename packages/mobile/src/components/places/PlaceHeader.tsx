@@ -13,10 +13,8 @@ import { usePosition } from '../../hooks/usePosition';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import PageTitle from '../PageTitle';
 import { ICON_BY_PLACE_KIND } from './placeIcons';
-
-/** A longer name would take more than two lines as a page title. */
-const MAX_TITLE_LENGTH = 28;
 
 interface PlaceHeaderProps {
   place: Place;
@@ -46,12 +44,7 @@ export default function PlaceHeader({ place }: PlaceHeaderProps) {
           {labels.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      <AppText
-        role="heading"
-        variant={place.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-      >
-        {toDisplayCase(place.name)}
-      </AppText>
+      <PageTitle>{toDisplayCase(place.name)}</PageTitle>
       {!!place.address && (
         <AppText selectable color="secondary">
           {toDisplayCase(place.address)}

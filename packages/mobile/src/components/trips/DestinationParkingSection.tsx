@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Coordinates } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlaceSearch } from '../../hooks/usePlaces';
 import ListRow from '../ListRow';
@@ -34,7 +35,7 @@ export default function DestinationParkingSection({
         <ListRow
           key={id}
           icon={ICON_BY_PLACE_KIND[kind]}
-          title={name}
+          title={toDisplayCase(name)}
           subtitle={t(
             kind === 'car_park'
               ? 'trips.parking.tagAccepted'

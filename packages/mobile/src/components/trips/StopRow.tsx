@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TripStop } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { formatFuelPrice } from '../../helpers/placeFormatters';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useTripFormatters } from '../../hooks/useTripFormatters';
 import ListRow from '../ListRow';
 import StatusLabel from '../StatusLabel';
@@ -21,7 +22,7 @@ export default function StopRow({ stop }: StopRowProps) {
   const isOnRoute = stop.distanceM <= MAX_ON_ROUTE_DISTANCE_M;
   return (
     <ListRow
-      title={stop.name}
+      title={toDisplayCase(stop.name)}
       subtitle={t(isOnRoute ? 'trips.stops.onRoute' : 'trips.stops.position', {
         kilometre: Math.round(stop.routeOffsetM / 1000),
         distance: formatDistance(stop.distanceM),

@@ -15,6 +15,7 @@ import LiveParkingCards from '../../components/parking/LiveParkingCards';
 import TagChoices from '../../components/parking/TagChoices';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useParkingEntry } from '../../hooks/useParkingEntry';
 import { useTags } from '../../hooks/useTags';
 import { spacing } from '../../theme/theme';
@@ -37,14 +38,14 @@ export default function ParkingEntryScreen({ route }: ParkingEntryScreenProps) {
 
   return (
     <Screen
-      title={carPark.name}
+      title={toDisplayCase(carPark.name)}
       footer={
         tagsQuery.data && <EntryControls entry={entry} carPark={carPark} />
       }
     >
       {!!carPark.address && (
         <AppText color="secondary" style={styles.address}>
-          {carPark.address}
+          {toDisplayCase(carPark.address)}
         </AppText>
       )}
       <LiveParkingCards isRunningOnly />
