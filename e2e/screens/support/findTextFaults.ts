@@ -15,11 +15,13 @@ export function findTextFaults({
     `\\b(${namespaces.join('|')})\\.[a-zA-Z]|\\{\\{|\\b(undefined|null|NaN)\\b`
   );
 
-  function listLineBoxes(node: Text, start = 0, end = node.length) {
+  function countLines(node: Text, start: number, end: number) {
     const range = new Range();
     range.setStart(node, start);
     range.setEnd(node, end);
-    return [...range.getClientRects()].filter(({ width }) => width > 0);
+    const boxes = [...range.getClientRects()].filter(({ width }) => width > 0);
+    // Chromium reports an ellipsized line twice.
+    return new Set(boxes.map(({ top }) => top)).size;
   }
 
   /** An email address or a URL can be wider than any line. */
@@ -27,7 +29,7 @@ export function findTextFaults({
     const words = node.data.matchAll(/\S*(?:@|:\/\/)\S*|(\p{L}+|\d[\d.,:]*)/gu);
     return [...words].find(
       ({ 1: word, index }) =>
-        word && listLineBoxes(node, index, index + word.length).length > 1
+        word && countLines(node, index, index + word.length) > 1
     )?.[0];
   }
 

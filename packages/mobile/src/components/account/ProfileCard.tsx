@@ -61,7 +61,11 @@ export default function ProfileCard({ user }: ProfileCardProps) {
         )}
         <View style={styles.body}>
           <AppText variant="heading">{names.join(' ')}</AppText>
-          <AppText variant="caption" color="secondary">
+          <AppText
+            variant="caption"
+            color="secondary"
+            maxFontSizeMultiplier={1.7}
+          >
             {t('accounts.profile.customerRef', { reference: user.customerRef })}
           </AppText>
         </View>
