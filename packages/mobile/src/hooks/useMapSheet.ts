@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme/theme';
 
 export const SHEET_STOPS = ['collapsed', 'half', 'expanded'] as const;
 export type SheetStop = (typeof SHEET_STOPS)[number];
@@ -9,9 +10,13 @@ export type SheetStop = (typeof SHEET_STOPS)[number];
 const MIN_HALF_HEIGHT = 296;
 
 function computeStopHeights(
-  containerHeight: number
+  containerHeight: number,
+  topClearance: number
 ): Record<SheetStop, number> {
-  const expanded = Math.round(containerHeight * 0.85);
+  const expanded = Math.min(
+    Math.round(containerHeight * 0.85),
+    containerHeight - topClearance
+  );
   const half = Math.max(Math.round(containerHeight * 0.45), MIN_HALF_HEIGHT);
   return {
     collapsed: Math.round(containerHeight * 0.15),
@@ -20,16 +25,23 @@ function computeStopHeights(
   };
 }
 
-/** The state of a MapSheet. Pass `onLayout` to the parent of the map and the sheet. */
-export function useMapSheet(initialStop: SheetStop = 'half') {
-  const [stop, setStop] = useState(initialStop);
+/**
+ * The state of a MapSheet. Pass `onLayout` to the parent of the map and the
+ * sheet. The sheet leaves `topBarHeight` uncovered below the safe area.
+ */
+export function useMapSheet(topBarHeight = 0) {
+  const [stop, setStop] = useState<SheetStop>('half');
   const [{ width, height }, setSize] = useState<{
     width: number;
     height: number;
   }>(useWindowDimensions());
   const { top } = useSafeAreaInsets();
 
-  const heights = useMemo(() => computeStopHeights(height), [height]);
+  const topClearance = top + topBarHeight + spacing.s;
+  const heights = useMemo(
+    () => computeStopHeights(height, topClearance),
+    [height, topClearance]
+  );
 
   // An expanded sheet hides the map, which stays framed for the half stop.
   const bottom = heights[stop === 'expanded' ? 'half' : stop];

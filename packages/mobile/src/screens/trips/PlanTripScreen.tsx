@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapSheet from '../../components/map/MapSheet';
 import EndpointPicker from '../../components/trips/EndpointPicker';
-import EndpointsBar from '../../components/trips/EndpointsBar';
+import EndpointsBar, {
+  ENDPOINTS_BAR_HEIGHT,
+} from '../../components/trips/EndpointsBar';
 import TripMap from '../../components/trips/TripMap';
 import TripOverview from '../../components/trips/TripOverview';
 import UnitPriceForm from '../../components/trips/UnitPriceForm';
@@ -20,7 +22,7 @@ type PlanTripScreenProps = StaticScreenProps<
 export default function PlanTripScreen({ route }: PlanTripScreenProps) {
   const planner = useTripPlanner(useSavedTrip(route.params?.savedTripId));
   const { endpoints, legs } = planner;
-  const sheet = useMapSheet();
+  const sheet = useMapSheet(ENDPOINTS_BAR_HEIGHT);
   const [isEditingPrice, setIsEditingPrice] = useState(false);
 
   function changeStop(stop: SheetStop): void {

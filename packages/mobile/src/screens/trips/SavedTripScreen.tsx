@@ -8,7 +8,9 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapSheet from '../../components/map/MapSheet';
-import EndpointsBar from '../../components/trips/EndpointsBar';
+import EndpointsBar, {
+  ENDPOINTS_BAR_HEIGHT,
+} from '../../components/trips/EndpointsBar';
 import SavedTripDetails from '../../components/trips/SavedTripDetails';
 import TripMap from '../../components/trips/TripMap';
 import { useMapSheet } from '../../hooks/useMapSheet';
@@ -18,7 +20,7 @@ type SavedTripScreenProps = StaticScreenProps<{ tripId: string }>;
 
 export default function SavedTripScreen({ route }: SavedTripScreenProps) {
   const navigation = useNavigation();
-  const sheet = useMapSheet();
+  const sheet = useMapSheet(ENDPOINTS_BAR_HEIGHT);
   const { deleteTripWithUndo } = useSavedTrips();
   // Held in state, so that a deleted trip stays drawn while the screen closes.
   const [trip] = useState(useSavedTrip(route.params.tripId));
