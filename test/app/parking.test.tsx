@@ -152,6 +152,21 @@ describe('a stay that another phone started 90 minutes ago', () => {
     expect(screen.getByText('3,80 €')).toBeVisible();
   });
 
+  test('is mentioned in the confirmation of a sign-out', async () => {
+    app.device.requestConfirmation.mockResolvedValue(false);
+    await app.launch();
+    await screen.findByText(CAR_PARK.name);
+    await openTab('Menu');
+    await pressButton('Se déconnecter');
+    await waitFor(() =>
+      expect(app.device.requestConfirmation).toHaveBeenCalledWith(
+        expect.objectContaining({
+          message: expect.stringContaining('Un stationnement est en cours'),
+        })
+      )
+    );
+  });
+
   test('shows its summary once it is closed elsewhere', async () => {
     await launchOnSession();
     parking.closeSession(session);

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { loginSchema } from '@voiela/shared';
+import { isSessionUnsettled } from '@voiela/shared';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { getDevice } from '../context/deviceServices';
 import { openLink } from '../helpers/openLink';
 import { revokePendingTokens, signIn, signOut } from '../services/auth';
 import { getHostedPageUrl } from '../services/transport';
+import { useParkingStore } from '../stores/parkingStore';
 import {
   selectSessionStatus,
   useSessionStore,
@@ -41,9 +43,14 @@ export function useSignOut() {
   const { t } = useTranslation();
   return useMutation({
     async mutationFn() {
+      const isParked = useParkingStore
+        .getState()
+        .trackedSessions.some(({ session }) => isSessionUnsettled(session));
       const isConfirmed = await getDevice().requestConfirmation({
         title: t('menu.signOutTitle'),
-        message: t('menu.signOutMessage'),
+        message: t(
+          isParked ? 'menu.signOutParkedMessage' : 'menu.signOutMessage'
+        ),
         confirmLabel: t('menu.signOut'),
         cancelLabel: t('common.cancel'),
         isDestructive: true,
