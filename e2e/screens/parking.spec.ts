@@ -31,6 +31,21 @@ defineTour('a parking session', async ({ tour, app, page }) => {
   await app.launch();
   await tour.inspect('Home-parked', 'parking.phases.parked');
   await tour.pressButton('parking.phases.parked');
+  await page.route(
+    '**/exit',
+    route =>
+      route.continue({
+        postData: { ...route.request().postDataJSON(), pressedSecondsAgo: 300 },
+      }),
+    { times: 1 }
+  );
+  await tour.pressButton('parking.exit');
+  await tour.inspect('ParkingSession-late', 'parking.exitExpired');
+  await app.postControl(`/users/${id}/barrier-mode`, { mode: 'no_car' });
+  await tour.pressButton('parking.exit');
+  await tour.inspect('ParkingSession-refused', 'parking.failures.refused');
+  await app.postControl(`/users/${id}/barrier-mode`, { mode: 'normal' });
+
   await app.setOffline(true);
   await tour.pressButton('parking.exit');
   await tour.inspect('ParkingSession-offline', 'parking.exitQueued');
@@ -38,13 +53,17 @@ defineTour('a parking session', async ({ tour, app, page }) => {
   await tour.inspect('ParkingSession-closed', 'parking.addedToBill');
 });
 
-defineTour('a reservation', async ({ tour, app, page }) => {
-  const plate = `T${randomInt(1e6, 1e7)}`;
+async function openReservationForm({ tour, app, page }) {
   await app.launch();
   await tour.openTab('Trips');
   await tour.pressButton('reservations.formTitle');
   await page.getByTestId('place-row').first().click();
   await tour.pressButton('reservations.reserve');
+}
+
+defineTour('a reservation', async ({ tour, app, page }) => {
+  const plate = `T${randomInt(1e6, 1e7)}`;
+  await openReservationForm({ tour, app, page });
   await tour.inspect('ReserveParking-visitor', 'reservations.payAtCarPark');
   await app.setOffline(true);
   await tour.inspect('ReserveParking-offline', 'reservations.offlineBooking');
@@ -62,4 +81,37 @@ defineTour('a reservation', async ({ tour, app, page }) => {
   await tour.pressButton('reservations.cancel');
   await app.pressDialogButton(tour.getLabel('reservations.cancel'));
   await tour.inspect('Reservation-cancelled', 'reservations.nothingDue');
+});
+
+defineTour('an uncertain reservation', async ({ tour, app, page }) => {
+  const plate = `T${randomInt(1e6, 1e7)}`;
+  // The first quote is 1 euro cheaper, and has expired by the time it is booked.
+  await page.route(
+    '**/reservations/quote',
+    async route => {
+      const quote = await (await route.fetch()).json();
+      await route.fulfill({
+        json: { ...quote, priceCents: quote.priceCents - 100 },
+      });
+    },
+    { times: 1 }
+  );
+  await openReservationForm({ tour, app, page });
+  await page.route(
+    '**/reservations',
+    route =>
+      route.fulfill({
+        status: 409,
+        json: { error: { code: 'quote_expired' } },
+      }),
+    { times: 1 }
+  );
+  await tour.fillField('reservations.plate', plate);
+  await tour.fillField('reservations.email', `${plate}@example.org`);
+  await tour.pressButton('reservations.confirm');
+  await tour.inspect('ReserveParking-repriced', 'reservations.priceChanged');
+
+  await app.postControl('/partner-mode', { plate, mode: 'unavailable' });
+  await tour.pressButton('reservations.confirm');
+  await tour.inspect('Reservation-pending', 'reservations.pendingNotice');
 });
