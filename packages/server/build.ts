@@ -1,14 +1,24 @@
-// Bundles the server's entry points, with @voiela/shared, into dist/ or the
-// directory given as the first argument.
+// Bundles the server's entry points into dist/, or into the directory given as
+// the first argument.
 
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import packageJson from './package.json' with { type: 'json' };
 
+// Loading these packages' hundreds of modules one by one is half of a
+// command's start-up time.
+const BUNDLED_PACKAGES = [
+  '@voiela/shared',
+  'csv-parse',
+  'kysely',
+  'uuid',
+  'yup',
+];
+
 const externalPackages = Object.keys({
   ...packageJson.dependencies,
   ...packageJson.optionalDependencies,
-}).filter(name => name !== '@voiela/shared');
+}).filter(name => !BUNDLED_PACKAGES.includes(name));
 
 const [customDirectory] = process.argv.slice(2);
 

@@ -26,6 +26,8 @@ const COPY_ESCAPES: Record<string, string> = {
 
 function encodeCopyValue(value: CopyValue): string {
   if (typeof value === 'string') {
+    // A search is several times faster than a replacement that finds nothing.
+    if (value.search(COPY_SPECIAL_CHARACTERS) === -1) return value;
     return value.replace(
       COPY_SPECIAL_CHARACTERS,
       character => COPY_ESCAPES[character] ?? character

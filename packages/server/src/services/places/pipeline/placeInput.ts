@@ -1,11 +1,11 @@
 // What an importer hands to the pipeline, and its row in the staging table.
 
 import type { Place } from '@voiela/shared';
-import { v5 as createNameBasedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 import type { CopyRow } from '../../../db/bulkTransaction';
 import type { PlaceOffers } from '../../../db/tables/places';
 
-const PLACE_ID_NAMESPACE = '7b0e6d52-3c1a-4f0b-9a57-2d8c41e6f3b9';
+const PLACE_ID_NAMESPACE = parseUuid('7b0e6d52-3c1a-4f0b-9a57-2d8c41e6f3b9');
 
 type PlaceContent<Member = Place> = Member extends Place
   ? Omit<Member, 'id' | 'availability' | 'tagCompatible'>
@@ -35,7 +35,7 @@ function computePlaceId({
   sourceRef,
 }: Pick<PlaceInput, 'source' | 'kind' | 'sourceRef'>): string {
   return createNameBasedUuid(
-    JSON.stringify([source, kind, sourceRef]),
+    Buffer.from(JSON.stringify([source, kind, sourceRef])),
     PLACE_ID_NAMESPACE
   );
 }
