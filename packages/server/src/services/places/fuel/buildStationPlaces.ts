@@ -15,7 +15,7 @@ import {
   parseServices,
   parseStationHours,
 } from './parseStationFields';
-import { normalizeStationId } from './stationNames';
+import { normalizeStationId, type StationNames } from './stationNames';
 
 const WASH_TYPE_BY_SERVICE: Partial<Record<FuelService, WashType>> = {
   automatic_wash: 'automatic',
@@ -35,16 +35,21 @@ function parseStationPosition({ attributes }: XmlElement) {
 export function buildStationPlaces(
   station: XmlElement,
   offer: FuelOffer,
-  source: string
+  source: string,
+  names: StationNames
 ): PlaceInput[] {
   const id = normalizeStationId(station.attributes.id);
   if (!id) throw new RowError('has no id');
   const town = parseAddressPart(station, 'ville');
+  const { name, brand } = names.get(id) ?? {
+    name: `Station ${town}`.trim(),
+    brand: null,
+  };
   const services = parseServices(station);
   const commonFields = {
     source,
     sourceRef: id,
-    name: `Station ${town}`.trim(),
+    name,
     address: formatAddress(
       parseAddressPart(station, 'adresse'),
       station.attributes.cp ?? '',
@@ -58,7 +63,7 @@ export function buildStationPlaces(
     matchKey: id,
     precedence: Math.floor(offer.lastPriceTime / MINUTE_MS),
     details: {
-      brand: null,
+      brand,
       openingHours: parseStationHours(station),
       maxHeightCm: null,
       fuelPrices: offer.fuelPrices,
@@ -80,7 +85,7 @@ export function buildStationPlaces(
       matchKey: CAR_WASH_MATCH_KEY,
       precedence: CAR_WASH_PRECEDENCE.fuelFeed,
       details: {
-        brand: null,
+        brand,
         openingHours: null,
         maxHeightCm: null,
         washTypes,

@@ -1,6 +1,5 @@
 import type { ServerContext } from '../../../context';
 import { RowError } from '../../imports/errors';
-import { groupIntoBatches } from '../../imports/groupIntoBatches';
 import type { Counts, Reporter } from '../../imports/reporter';
 import { parseRecords } from '../parsing/parseRecords';
 import { readXmlRecords, type XmlElement } from '../parsing/readXmlRecords';
@@ -13,9 +12,10 @@ import type { PlaceInput } from '../pipeline/placeInput';
 import { buildStationPlaces } from './buildStationPlaces';
 import { parseFuelOffer } from './parseFuelOffer';
 import {
-  applyStationNames,
+  loadStationNames,
   normalizeStationId,
   saveStationNames,
+  type StationNames,
 } from './stationNames';
 
 export interface FuelImportOptions extends SourceOptions {
@@ -23,7 +23,7 @@ export interface FuelImportOptions extends SourceOptions {
   names?: string;
 }
 
-function createStationParser(source: string, now: Date) {
+function createStationParser(source: string, names: StationNames, now: Date) {
   const counts = {
     stations: 0,
     prices: 0,
@@ -39,7 +39,7 @@ function createStationParser(source: string, now: Date) {
       counts['closed stations skipped'] += 1;
       return [];
     }
-    const places = buildStationPlaces(station, offer, source);
+    const places = buildStationPlaces(station, offer, source, names);
     counts.stations += 1;
     counts.prices += offer.fuelPrices.length;
     counts['car washes'] += places.length - 1;
@@ -73,6 +73,7 @@ export function importFuel(
     if (options.names) await saveStationNames(staging, options.names);
     const { counts, parseElement } = createStationParser(
       source,
+      await loadStationNames(staging.db),
       context.getCurrentTime()
     );
     const places = parseRecords(
@@ -80,10 +81,7 @@ export function importFuel(
       reporter,
       parseElement
     );
-    for await (const batch of groupIntoBatches(places)) {
-      await applyStationNames(staging.db, batch);
-      await staging.stagePlaces(batch);
-    }
+    await staging.stagePlaces(places);
     return { replacedSources: [source], counts };
   });
 }

@@ -5,9 +5,12 @@ import { sql } from 'kysely';
 import type { BulkTransaction, CopyRow } from '../../../db/bulkTransaction';
 import type { Database } from '../../../db/database';
 import { InputError } from '../../imports/errors';
+import { readJson } from '../../imports/readText';
 import { toObject, toText } from '../parsing/looseValues';
-import { readJsonEntries } from '../parsing/readJsonItems';
-import type { PlaceInput } from '../pipeline/placeInput';
+
+const MAX_NAMES_FILE_LENGTH = 16 * 1024 ** 2;
+
+export type StationNames = Map<string, { name: string; brand: string | null }>;
 
 /** Ids start with a postcode, whose leading zero some files drop. */
 export function normalizeStationId(id: string | undefined): string {
@@ -15,7 +18,13 @@ export function normalizeStationId(id: string | undefined): string {
 }
 
 async function* readNameRows(file: string): AsyncGenerator<CopyRow> {
-  for await (const [id, value] of readJsonEntries(file)) {
+  const content = await readJson(file, MAX_NAMES_FILE_LENGTH);
+  if (Array.isArray(content)) {
+    throw new InputError(
+      'The --names file holds an array; expected an object.'
+    );
+  }
+  for (const [id, value] of Object.entries(toObject(content))) {
     const brand = toText(toObject(value).brand);
     const name = toText(toObject(value).name) || brand;
     if (name) yield [normalizeStationId(id), name, brand || null];
@@ -43,22 +52,7 @@ export async function saveStationNames(
       where saved is distinct from excluded`.execute(db);
 }
 
-/** Sets the name and brand of each of `places` whose station has a saved name. */
-export async function applyStationNames(
-  db: Database,
-  places: PlaceInput[]
-): Promise<void> {
-  const stationIds = places.map(place => place.sourceRef);
-  const rows = await db
-    .selectFrom('fuelStationNames')
-    .selectAll()
-    .where('stationId', '=', sql<string>`any(${stationIds})`)
-    .execute();
-  const rowByStationId = new Map(rows.map(row => [row.stationId, row]));
-  for (const place of places) {
-    const row = rowByStationId.get(place.sourceRef);
-    if (!row) continue;
-    place.name = row.name;
-    place.details.brand = row.brand;
-  }
+export async function loadStationNames(db: Database): Promise<StationNames> {
+  const rows = await db.selectFrom('fuelStationNames').selectAll().execute();
+  return new Map(rows.map(row => [row.stationId, row]));
 }

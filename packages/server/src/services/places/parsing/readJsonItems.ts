@@ -1,5 +1,5 @@
-// Streams the members of a large JSON array or object. Each member is removed
-// from its container as soon as it is complete, so memory stays constant.
+// Streams the members of a large JSON array. Each member is removed
+// from the array as soon as it is complete, so memory stays constant.
 
 import { pipeline } from 'node:stream';
 import Assembler from 'stream-json/assembler.js';
@@ -82,21 +82,4 @@ export async function* readJsonItems(
   if (!Array.isArray(content)) {
     yield { location: 'item 1', value: toObject(content) };
   }
-}
-
-/** Yields the keys and values of a JSON file's root object. */
-export function readJsonEntries(
-  file: string
-): AsyncGenerator<[string, unknown]> {
-  const assembler = new Assembler();
-  return assembleMembers(file, assembler, () => {
-    const { current, depth } = assembler;
-    if (depth !== 1) return undefined;
-    if (Array.isArray(current)) {
-      throw new InputError('The JSON file holds an array; expected an object.');
-    }
-    const [entry] = Object.entries(toObject(current));
-    if (entry) Reflect.deleteProperty(toObject(current), entry[0]);
-    return entry;
-  });
 }
