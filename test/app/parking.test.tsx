@@ -155,7 +155,7 @@ describe('a stay that another phone started 90 minutes ago', () => {
   test('is mentioned in the confirmation of a sign-out', async () => {
     app.device.requestConfirmation.mockResolvedValue(false);
     await app.launch();
-    await screen.findByText(CAR_PARK.name);
+    await screen.findByText('Stationnement en cours');
     await openTab('Menu');
     await pressButton('Se déconnecter');
     await waitFor(() =>
