@@ -37,7 +37,7 @@ export default function PlansScreen() {
       }
     >
       <AppText color="secondary">{t('accounts.plans.intro')}</AppText>
-      <TagPicture isActive />
+      {!plansQuery.isLoadingError && <TagPicture isActive />}
       <LastUpdatedBanner query={plansQuery} />
       <QueryView query={plansQuery}>
         {plans => plans.map(plan => <PlanCard key={plan.code} plan={plan} />)}
