@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
-import { loginSchema } from '@voiela/shared';
-import { isSessionUnsettled } from '@voiela/shared';
+import { isSessionUnsettled, loginSchema } from '@voiela/shared';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-// Streams the members of a large JSON array. Each member is removed
-// from the array as soon as it is complete, so memory stays constant.
+// Streams the items of a large JSON array. Each item is removed from the array
+// as soon as it is complete, so memory stays constant.
 
 import { pipeline } from 'node:stream';
 import Assembler from 'stream-json/assembler.js';
@@ -13,12 +13,19 @@ const MAX_DEPTH = 32;
 const MAX_ITEM_SIZE = 8 * 1024 ** 2;
 const TOKEN_OVERHEAD_SIZE = 8;
 
-/** Calls `takeMember` after each token, and yields what it returns. */
-async function* assembleMembers<Member>(
+/** Removes and returns the list's last item, if the assembler is between items. */
+function takeItem(assembler: Assembler, listKey: string): unknown {
+  const { current, depth } = assembler;
+  if (!Array.isArray(current)) return undefined;
+  const isList = depth === 1 || (depth === 2 && assembler.path[0] === listKey);
+  return isList ? current.pop() : undefined;
+}
+
+async function* assembleItems(
   file: string,
   assembler: Assembler,
-  takeMember: () => Member | undefined
-): AsyncGenerator<Member> {
+  listKey: string
+): AsyncGenerator<unknown> {
   // A failure destroys the parser, so it reaches the iteration below.
   const tokens: AsyncIterable<Token> = pipeline(
     readText(file),
@@ -29,7 +36,7 @@ async function* assembleMembers<Member>(
     }),
     () => {}
   );
-  let memberCount = 0;
+  let itemCount = 0;
   let pendingSize = 0;
   try {
     for await (const token of tokens) {
@@ -42,16 +49,16 @@ async function* assembleMembers<Member>(
         );
       }
       assembler.consume(token);
-      const member = takeMember();
-      if (member === undefined) continue;
-      memberCount += 1;
+      const item = takeItem(assembler, listKey);
+      if (item === undefined) continue;
+      itemCount += 1;
       pendingSize = 0;
-      yield member;
+      yield item;
     }
   } catch (error) {
     if (error instanceof InputError || !(error instanceof Error)) throw error;
     throw new InputError(
-      `The JSON file is empty, truncated or malformed at item ${memberCount + 1}. ${error.message}`,
+      `The JSON file is empty, truncated or malformed at item ${itemCount + 1}. ${error.message}`,
       { cause: error }
     );
   }
@@ -66,16 +73,8 @@ export async function* readJsonItems(
   listKey: string
 ): AsyncGenerator<LocatedRecord<JsonObject>> {
   const assembler = new Assembler();
-  function takeItem(): unknown {
-    const { current, depth } = assembler;
-    if (!Array.isArray(current)) return undefined;
-    const isList =
-      depth === 1 || (depth === 2 && assembler.path[0] === listKey);
-    return isList ? current.pop() : undefined;
-  }
-
   let itemCount = 0;
-  for await (const item of assembleMembers(file, assembler, takeItem)) {
+  for await (const item of assembleItems(file, assembler, listKey)) {
     yield { location: `item ${++itemCount}`, value: toObject(item) };
   }
   const content = toObject(assembler.current)[listKey] ?? assembler.current;
