@@ -80,6 +80,13 @@ export function findTextFaults({
       : undefined;
   }
 
+  // Tabular figures are all about as wide as the widest digit, so the result
+  // does not depend on the digits of a generated id, an amount or the time.
+  const digitStyle = document.createElement('style');
+  digitStyle.textContent =
+    '* { font-variant-numeric: tabular-nums !important }';
+  document.head.append(digitStyle);
+
   const faults: string[] = [];
   const walker = document.createTreeWalker(
     document.getElementById('root'),
@@ -93,5 +100,6 @@ export function findTextFaults({
     const fault = findFault(node);
     if (fault) faults.push(`text "${node.data.slice(0, 40)}" ${fault}`);
   }
+  digitStyle.remove();
   return faults;
 }

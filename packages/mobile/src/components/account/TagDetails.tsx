@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Tag } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatTagNumber } from '../../helpers/tagDisplay';
 import { useLostTagDeclaration } from '../../hooks/useTagActions';
 import { useTags } from '../../hooks/useTags';
 import Banner from '../Banner';
@@ -67,7 +68,10 @@ export default function TagDetails({ tag }: TagDetailsProps) {
           value={tag.plate}
           onPress={openForm}
         />
-        <ListRow title={t('accounts.tag.number')} value={tag.number} />
+        <ListRow
+          title={t('accounts.tag.number')}
+          value={formatTagNumber(tag.number)}
+        />
         <ListRow
           title={t('accounts.tag.vehicleClass')}
           value={`${vehicleClass} · ${t(`trips.classes.class${vehicleClass}.name`)}`}

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useTranslation } from 'react-i18next';
-import { getTagLabel } from '../../helpers/tagDisplay';
+import { formatTagNumber, getTagLabel } from '../../helpers/tagDisplay';
 import { useTags } from '../../hooks/useTags';
 import ListRow from '../ListRow';
 import QueryView from '../QueryView';
@@ -23,7 +23,9 @@ export default function TagsSection() {
               key={tag.id}
               icon={Nfc}
               title={getTagLabel(tag)}
-              subtitle={t('accounts.tag.numbered', { number: tag.number })}
+              subtitle={t('accounts.tag.numbered', {
+                number: formatTagNumber(tag.number),
+              })}
               onPress={() => navigation.navigate('Tag', { tagId: tag.id })}
             >
               <TagStatusLabel status={tag.status} />

@@ -2,7 +2,7 @@
 
 import { getChargeTime, MINUTE_MS, type Charge } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
-import { getTagLabel } from '../../helpers/tagDisplay';
+import { formatTagNumber, getTagLabel } from '../../helpers/tagDisplay';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTags } from '../../hooks/useTags';
 import ListRow from '../ListRow';
@@ -51,7 +51,7 @@ export default function ChargeDetails({ charge }: ChargeDetailsProps) {
       {tag && (
         <ListRow
           title={t('billing.charge.tag')}
-          subtitle={tag.number}
+          subtitle={formatTagNumber(tag.number)}
           value={getTagLabel(tag)}
         />
       )}

@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toDisplayCase } from '../../helpers/toDisplayCase';
+import { formatTagNumber } from '../../helpers/tagDisplay';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useMarkSummarySeen,
@@ -73,7 +74,10 @@ export default function StaySummary({ session }: StaySummaryProps) {
           />
         )}
         <ListRow title={t('parking.vehicle')} value={session.plate} />
-        <ListRow title={t('parking.tag')} value={session.tagNumber} />
+        <ListRow
+          title={t('parking.tag')}
+          value={formatTagNumber(session.tagNumber)}
+        />
       </View>
     </Screen>
   );

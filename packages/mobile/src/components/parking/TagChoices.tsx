@@ -4,6 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatTagNumber } from '../../helpers/tagDisplay';
 import type { ParkingEntry } from '../../hooks/useParkingEntry';
 import type { TagOption } from '../../hooks/useTagChoice';
 import { spacing } from '../../theme/theme';
@@ -27,7 +28,7 @@ export default function TagChoices({ entry }: TagChoicesProps) {
     if (tag.status !== 'active') return t('parking.tagInactive');
     return runningSession
       ? t('parking.tagParked', { name: runningSession.carPark.name })
-      : t('parking.tagNumber', { number: tag.number });
+      : t('parking.tagNumber', { number: formatTagNumber(tag.number) });
   }
 
   return (
