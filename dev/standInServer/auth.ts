@@ -3,6 +3,7 @@ import {
   ApiError,
   loginSchema,
   parseInput,
+  refreshSchema,
   refreshTokenSchema,
   type TokenPair,
 } from '@voiela/shared';
@@ -61,7 +62,7 @@ export function createAuthStandIn() {
   });
 
   router.post('/auth/refresh', (request, response) => {
-    const { refreshToken } = parseInput(refreshTokenSchema, request.body);
+    const { refreshToken } = parseInput(refreshSchema, request.body);
     const tokens = generateTokens();
     Object.assign(
       getSession(session => session.refreshToken === refreshToken),

@@ -37,7 +37,7 @@ const buildMonthRequest = ({ tag }) => ({
   query: { month: '2025-03', tagId: tag.id },
 });
 const buildRefreshRequest = async ({ createRefreshToken }) => ({
-  body: { refreshToken: await createRefreshToken() },
+  body: { refreshToken: await createRefreshToken(), id: randomUUID() },
 });
 const buildEmailLinkRequest = async ({ createEmailToken }) => ({
   query: { token: await createEmailToken() },

@@ -2,6 +2,7 @@
 
 import { ApiError, hasErrorCode, type TokenPair } from '@voiela/shared';
 import type { AxiosRequestConfig } from 'axios';
+import { v4 as createUuid } from 'uuid';
 import { getDevice } from '../context/deviceServices';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
 import { executeRequest } from './transport';
@@ -19,16 +20,21 @@ async function replaceTokens(
   tokens: TokenPair | null
 ): Promise<void> {
   if (!isCurrentPair(oldTokens)) return;
-  await useSessionStore.saveState({ tokens }).catch(getDevice().reportError);
+  await useSessionStore
+    .saveState({ tokens, refreshId: null })
+    .catch(getDevice().reportError);
 }
 
 /** Only a refusal expires the session. A network or server error is rethrown. */
 async function requestRefresh(tokens: TokenPair): Promise<void> {
+  // Stored first, so that a retry after a lost response is not taken for token reuse.
+  const refreshId = useSessionStore.getState().refreshId ?? createUuid();
+  await useSessionStore.saveState({ refreshId }).catch(getDevice().reportError);
   try {
     const newTokens = await executeRequest<TokenPair>({
       method: 'POST',
       url: '/auth/refresh',
-      data: { refreshToken: tokens.refreshToken },
+      data: { refreshToken: tokens.refreshToken, id: refreshId },
     });
     await replaceTokens(tokens, newTokens);
   } catch (error) {

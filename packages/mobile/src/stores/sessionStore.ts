@@ -9,6 +9,8 @@ interface SessionState {
   /** The owner of the cached data. It stays set when the sign-in expires. */
   user: { id: string; email: string } | null;
   tokens: TokenPair | null;
+  /** The id of a refresh of `tokens` whose response has not arrived. */
+  refreshId: string | null;
   /** Refresh tokens of sign-outs that have not reached the server yet. */
   tokensToRevoke: string[];
 }
@@ -20,10 +22,16 @@ const textSchema = yup.string().required();
 export const useSessionStore = createPersistedStore<SessionState>({
   name: 'session',
   isSecure: true,
-  initialState: { user: null, tokens: null, tokensToRevoke: [] },
+  initialState: {
+    user: null,
+    tokens: null,
+    refreshId: null,
+    tokensToRevoke: [],
+  },
   fieldSchemas: {
     user: yup.object({ id: textSchema, email: textSchema }),
     tokens: yup.object({ accessToken: textSchema, refreshToken: textSchema }),
+    refreshId: textSchema,
     tokensToRevoke: createStoredListSchema(textSchema),
   },
 });

@@ -3,6 +3,7 @@ import {
   parseInput,
   passwordResetConfirmSchema,
   passwordResetSchema,
+  refreshSchema,
   refreshTokenSchema,
 } from '@voiela/shared';
 import { Router } from 'express';
@@ -29,8 +30,8 @@ export function createAuthRouter(context: ServerContext): Router {
   });
 
   router.post('/auth/refresh', async (request, response) => {
-    const { refreshToken } = parseInput(refreshTokenSchema, request.body);
-    response.json(await refreshSession(context, refreshToken));
+    const refreshRequest = parseInput(refreshSchema, request.body);
+    response.json(await refreshSession(context, refreshRequest));
   });
 
   router.post('/auth/logout', async (request, response) => {

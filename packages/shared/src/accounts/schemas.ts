@@ -1,5 +1,10 @@
 import * as yup from 'yup';
-import { createTextSchema, emailSchema, languageSchema } from '../core';
+import {
+  createTextSchema,
+  emailSchema,
+  languageSchema,
+  uuidSchema,
+} from '../core';
 import { normalizePhone } from './phone';
 import { COUNTRIES, type Country } from './types';
 
@@ -30,6 +35,12 @@ export const loginSchema = yup.object({
 export type LoginRequest = yup.InferType<typeof loginSchema>;
 
 export const refreshTokenSchema = yup.object({ refreshToken: tokenSchema });
+
+export const refreshSchema = refreshTokenSchema.shape({
+  /** The same id marks a retry of one refresh, as opposed to a reused token. */
+  id: uuidSchema.optional(),
+});
+export type RefreshRequest = yup.InferType<typeof refreshSchema>;
 
 export const passwordResetSchema = yup.object({
   email: emailSchema,

@@ -15,7 +15,7 @@ const OTHER_SESSION = {
   tokens: { accessToken: 'other', refreshToken: 'other' },
 };
 
-const handleRefresh = jest.fn<Promise<unknown>, []>();
+const handleRefresh = jest.fn<Promise<unknown>, [body: { id: string }]>();
 const secureStorage = { setItem: jest.fn<Promise<void>, []>() };
 
 /** Resolves to the Authorization header that the server accepted. */
@@ -36,10 +36,10 @@ beforeEach(() => {
     secureStorage,
     reportError: jest.fn(),
   } as unknown as DeviceServices);
-  useSessionStore.setState({ user: USER, tokens: OLD_TOKENS });
+  useSessionStore.setState({ user: USER, tokens: OLD_TOKENS, refreshId: null });
   handleRefresh.mockReset().mockResolvedValue(NEW_TOKENS);
-  jest.mocked(executeRequest).mockImplementation(({ url, headers }) => {
-    if (url === '/auth/refresh') return handleRefresh();
+  jest.mocked(executeRequest).mockImplementation(({ url, headers, data }) => {
+    if (url === '/auth/refresh') return handleRefresh(data);
     return headers?.Authorization === 'Bearer expired'
       ? Promise.reject(new ApiError('unauthorized', 'Expired access token.'))
       : Promise.resolve(headers?.Authorization);
@@ -68,6 +68,20 @@ test('the request after a failed refresh refreshes again', async () => {
   handleRefresh.mockRejectedValueOnce(new NetworkError());
   await expect(sendProfileRequest()).rejects.toThrow(NetworkError);
   expect(await sendProfileRequest()).toBe('Bearer valid');
+});
+
+test('the retry of a failed refresh sends the same id', async () => {
+  handleRefresh.mockRejectedValueOnce(new NetworkError());
+  await expect(sendProfileRequest()).rejects.toThrow(NetworkError);
+  await sendProfileRequest();
+  const [[firstBody], [secondBody]] = handleRefresh.mock.calls;
+  expect(firstBody.id).toHaveLength(36);
+  expect(secondBody.id).toBe(firstBody.id);
+});
+
+test('a completed refresh clears its id', async () => {
+  await sendProfileRequest();
+  expect(useSessionStore.getState().refreshId).toBeNull();
 });
 
 test('a refused refresh expires the session and keeps its user', async () => {

@@ -99,7 +99,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       user_id uuid not null references users,
       generation integer not null,
-      rotated_at timestamptz not null
+      rotated_at timestamptz not null,
+      refresh_id_hash bytea
     );
     create index on auth_sessions (user_id);
 

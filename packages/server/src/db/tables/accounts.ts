@@ -93,6 +93,8 @@ export interface AccountsTables {
     userId: string;
     generation: number;
     rotatedAt: Date;
+    /** Of the request that made the last rotation, if it had an id. */
+    refreshIdHash: Buffer | null;
   };
   authTokens: {
     accessTokenHash: Buffer;

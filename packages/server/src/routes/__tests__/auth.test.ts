@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@voiela/shared';
 import { afterEach, describe, expect, test } from 'vitest';
 import { PASSWORD } from '../../__tests__/support/fixtures';
@@ -9,8 +10,8 @@ afterEach(() => server.setTime(null));
 
 const postLogin = (email, password = PASSWORD) =>
   server.api.post('/auth/login').send({ email, password });
-const postRefresh = ({ refreshToken }) =>
-  server.api.post('/auth/refresh').send({ refreshToken });
+const postRefresh = ({ refreshToken }, id?: string) =>
+  server.api.post('/auth/refresh').send({ refreshToken, id });
 const getProfile = ({ accessToken }) =>
   server.api.get('/me').auth(accessToken, { type: 'bearer' });
 
@@ -96,6 +97,23 @@ describe('POST /auth/refresh', () => {
     const rotated = (await postRefresh(tokens)).body;
     server.setTime(Date.now() + 2 * MINUTE_MS);
     await postRefresh(tokens).expect(401);
+    await getProfile(rotated).expect(401);
+  });
+
+  test('accepts a retry with the same id after the grace period', async () => {
+    const tokens = await createTokens();
+    const id = randomUUID();
+    await postRefresh(tokens, id).expect(200);
+    server.setTime(Date.now() + DAY_MS);
+    const retried = await postRefresh(tokens, id).expect(200);
+    await getProfile(retried.body).expect(200);
+  });
+
+  test('ends the session on reuse with another id after the grace period', async () => {
+    const tokens = await createTokens();
+    const rotated = (await postRefresh(tokens, randomUUID())).body;
+    server.setTime(Date.now() + 2 * MINUTE_MS);
+    await postRefresh(tokens, randomUUID()).expect(401);
     await getProfile(rotated).expect(401);
   });
 

@@ -1,7 +1,13 @@
 // Sign-in sessions. Tokens are opaque and stored hashed, so deleting a session
 // revokes them on every server at once.
 
-import { ApiError, DAY_MS, MINUTE_MS, type TokenPair } from '@voiela/shared';
+import {
+  ApiError,
+  DAY_MS,
+  MINUTE_MS,
+  type RefreshRequest,
+  type TokenPair,
+} from '@voiela/shared';
 import type { Selectable } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -10,7 +16,7 @@ import { generateToken, hashSecret } from './secrets';
 
 export const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 export const REFRESH_TOKEN_TTL_MS = 90 * DAY_MS;
-/** How long the previous refresh token still works, for a lost response. */
+/** How long the previous refresh token still works without its request's id. */
 const REFRESH_GRACE_MS = MINUTE_MS;
 
 type AuthSession = Selectable<Tables['authSessions']>;
@@ -74,9 +80,10 @@ export async function findCaller(
 /** Returns null for an unknown token, and ends the session of a reused one. */
 async function rotateTokens(
   db: Database,
-  refreshToken: string,
+  { refreshToken, id }: RefreshRequest,
   now: Date
 ): Promise<TokenPair | null> {
+  const refreshIdHash = id ? hashSecret(id) : null;
   const session = await db
     .selectFrom('authTokens as token')
     .innerJoin('authSessions as session', 'session.id', 'token.sessionId')
@@ -95,17 +102,24 @@ async function rotateTokens(
   if (session.tokenGeneration === session.generation) {
     const rotatedSession = await db
       .updateTable('authSessions')
-      .set({ generation: session.generation + 1, rotatedAt: now })
+      .set({
+        generation: session.generation + 1,
+        rotatedAt: now,
+        refreshIdHash,
+      })
       .where('id', '=', session.id)
       .returningAll()
       .executeTakeFirstOrThrow();
     return issueTokens(db, rotatedSession, now);
   }
 
+  const isPreviousToken = session.tokenGeneration === session.generation - 1;
+  const isRetry = refreshIdHash && session.refreshIdHash?.equals(refreshIdHash);
   const isWithinGrace =
-    session.tokenGeneration === session.generation - 1 &&
     now.getTime() - session.rotatedAt.getTime() <= REFRESH_GRACE_MS;
-  if (isWithinGrace) return issueTokens(db, session, now);
+  if (isPreviousToken && (isRetry || isWithinGrace)) {
+    return issueTokens(db, session, now);
+  }
 
   await db.deleteFrom('authSessions').where('id', '=', session.id).execute();
   return null;
@@ -113,11 +127,11 @@ async function rotateTokens(
 
 export async function refreshSession(
   { db, getCurrentTime }: ServerContext,
-  refreshToken: string
+  request: RefreshRequest
 ): Promise<TokenPair> {
   const tokens = await db
     .transaction()
-    .execute(trx => rotateTokens(trx, refreshToken, getCurrentTime()));
+    .execute(trx => rotateTokens(trx, request, getCurrentTime()));
   if (!tokens) {
     throw new ApiError('unauthorized', 'refreshToken is expired or revoked.');
   }
