@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@voiela/mobile/src/services/queryClient';
+import { AccessibilityInfo } from 'react-native';
 import {
   openTab,
   pressButton,
@@ -20,6 +21,14 @@ describe('sign-in', () => {
   test('shows the error for an incorrect password', async () => {
     await submitSignInForm({ ...subscriber, password: 'incorrect' });
     expect(await screen.findByText(/mot de passe incorrect/)).toBeVisible();
+  });
+
+  test('announces its error to a screen reader', async () => {
+    await submitSignInForm({ ...subscriber, password: 'incorrect' });
+    await screen.findByText(/mot de passe incorrect/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/mot de passe incorrect/)
+    );
   });
 
   test('shows the error for a locked account', async () => {

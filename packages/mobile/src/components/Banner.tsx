@@ -7,6 +7,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing } from '../theme/theme';
 import AppText from './AppText';
@@ -26,6 +27,8 @@ interface BannerProps {
   tone?: keyof typeof ICON_BY_TONE;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** For a live message: it is announced again only when this key changes. */
+  announcementKey?: string;
 }
 
 export default function Banner({
@@ -33,7 +36,10 @@ export default function Banner({
   tone = 'action',
   icon,
   action,
+  announcementKey,
 }: BannerProps) {
+  // The `action` tone is static information, not a change of state.
+  useAnnouncement(tone === 'action' ? undefined : message, announcementKey);
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const actionButton = action && (
@@ -47,7 +53,6 @@ export default function Banner({
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       {!isLargeText && (

@@ -9,6 +9,7 @@ import { useTheme } from '../context/ThemeContext';
 import { radii, spacing } from '../theme/theme';
 import { fonts, MAX_FONT_SCALE } from '../theme/typography';
 import AppText from './AppText';
+import FieldMessage from './FieldMessage';
 import IconButton from './IconButton';
 
 export interface TextFieldProps extends TextInputProps {
@@ -70,16 +71,7 @@ export default function TextField({
           />
         )}
       </View>
-      {!!errorMessage && (
-        <AppText role="alert" variant="caption" color="error">
-          {errorMessage}
-        </AppText>
-      )}
-      {!errorMessage && !!hint && (
-        <AppText variant="caption" color="secondary">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage hint={hint} errorMessage={errorMessage} />
     </View>
   );
 }

@@ -39,7 +39,11 @@ export default function IosDateTimePicker({
           { backgroundColor: colors.heroStart },
         ]}
       />
-      <View onAccessibilityEscape={onCancel} style={[styles.sheet, sheetStyle]}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onCancel}
+        style={[styles.sheet, sheetStyle]}
+      >
         <AppText role="heading" variant="heading">
           {title}
         </AppText>

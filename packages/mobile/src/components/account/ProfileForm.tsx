@@ -55,6 +55,7 @@ export default function ProfileForm({ user }: ProfileFormProps) {
         name="phone"
         label={t('accounts.profile.phone')}
         inputMode="tel"
+        inputAccessoryViewButtonLabel={t('common.next')}
         autoComplete="tel"
       />
       <Section title={t('accounts.profile.addressSection')} hasGap>
@@ -74,6 +75,7 @@ export default function ProfileForm({ user }: ProfileFormProps) {
             name="address.postcode"
             label={t('accounts.profile.postcode')}
             inputMode="numeric"
+            inputAccessoryViewButtonLabel={t('common.next')}
             autoComplete="postal-code"
           />
           <FormField

@@ -59,7 +59,7 @@ export default function DocumentPreview({
       />
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={colors.secondary}
           style={StyleSheet.absoluteFill}
         />

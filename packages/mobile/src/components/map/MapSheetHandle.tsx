@@ -7,8 +7,6 @@ import { useTheme } from '../../context/ThemeContext';
 import { SHEET_STOPS } from '../../hooks/useMapSheet';
 import { radii, spacing } from '../../theme/theme';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 interface MapSheetHandleProps {
   stopIndex: number;
 }
@@ -27,12 +25,16 @@ export default function MapSheetHandle({ stopIndex }: MapSheetHandleProps) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps role="slider" to no trait.
+      accessibilityRole="adjustable"
       aria-label={t('common.sheetHeight')}
       aria-valuemin={0}
       aria-valuemax={SHEET_STOPS.length - 1}
       aria-valuenow={stopIndex}
-      accessibilityActions={ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: t('common.raiseSheet') },
+        { name: 'decrement', label: t('common.lowerSheet') },
+      ]}
       onAccessibilityAction={handleAction}
       testID="map-sheet-handle"
       style={[styles.handle, { backgroundColor: colors.secondary }]}

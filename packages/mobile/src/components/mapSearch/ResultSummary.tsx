@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MapSearch } from '../../hooks/useMapSearch';
 import { spacing } from '../../theme/theme';
@@ -18,18 +19,26 @@ export default function ResultSummary({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const count = results.length;
-  if (!area || count === 0) return null;
+
+  function formatSummary(): string | undefined {
+    if (!area || count === 0) return undefined;
+    return query.data?.truncated
+      ? t('places.search.truncated', { count })
+      : t('places.search.summary', {
+          places: t(`places.counts.${kind}`, { count }),
+          radius: formatDistance(area.radiusM),
+        });
+  }
+
+  const summary = formatSummary();
+  useAnnouncement(summary);
+  if (!summary) return null;
 
   return (
     <View style={styles.summary}>
       <LastUpdatedBanner query={query} />
-      <AppText aria-live="polite" variant="caption" color="secondary">
-        {query.data?.truncated
-          ? t('places.search.truncated', { count })
-          : t('places.search.summary', {
-              places: t(`places.counts.${kind}`, { count }),
-              radius: formatDistance(area.radiusM),
-            })}
+      <AppText variant="caption" color="secondary">
+        {summary}
       </AppText>
     </View>
   );

@@ -1,6 +1,7 @@
-// An empty or error state that is compact enough for the sheet's half stop.
+// An empty or error state that is compact enough for the half-height sheet.
 
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -16,8 +17,9 @@ export default function SheetNotice({
   message,
   action,
 }: SheetNoticeProps) {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>

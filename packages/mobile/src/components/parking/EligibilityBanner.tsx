@@ -31,6 +31,7 @@ export default function EligibilityBanner({
         <Banner
           tone="success"
           message={t('parking.entryReady', { distance })}
+          announcementKey="ready"
         />
       );
     case 'locating':
@@ -49,6 +50,7 @@ export default function EligibilityBanner({
             limit,
             accuracy: formatDistance(accuracyM),
           })}
+          announcementKey={blocker}
           action={{
             label: t('parking.openSettings'),
             onPress: () => void getDevice().openSystemSettings(),
@@ -62,6 +64,7 @@ export default function EligibilityBanner({
         <Banner
           tone="warning"
           message={t(`parking.entryBlockers.${blocker}`, { distance, limit })}
+          announcementKey={blocker}
         />
       );
     default:

@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import { radii, spacing } from '../../theme/theme';
 import AppText from '../AppText';
+import FieldMessage from '../FieldMessage';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import AttachmentCard from './AttachmentCard';
@@ -54,13 +55,10 @@ export default function AttachmentField({
           </Touchable>
         ))}
       </View>
-      <AppText
-        role={errorMessage ? 'alert' : undefined}
-        variant="caption"
-        color={errorMessage ? 'error' : 'secondary'}
-      >
-        {errorMessage ?? t('support.attachment.hint')}
-      </AppText>
+      <FieldMessage
+        hint={t('support.attachment.hint')}
+        errorMessage={errorMessage}
+      />
     </View>
   );
 }
