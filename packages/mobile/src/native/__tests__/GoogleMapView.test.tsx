@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
@@ -13,7 +14,10 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   PROVIDER_GOOGLE: 'google',
 }));
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers();
+
+beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true));
 
 const BOUNDS = { north: 49, south: 48, east: 4, west: 2 };
 const REGION = {
@@ -53,6 +57,24 @@ function finishLoading(): void {
   });
   fireEvent(getMap(), 'mapReady');
 }
+
+function blurScreen(): void {
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  screen.rerender(<GoogleMapView {...PROPS} />);
+}
+
+test('unmounts a map whose screen is left before it is ready', () => {
+  renderMap();
+  blurScreen();
+  expect(screen.toJSON()).toBeNull();
+});
+
+test('keeps a ready map when its screen is left', () => {
+  renderMap();
+  finishLoading();
+  blurScreen();
+  expect(getMarker()).toBeOnTheScreen();
+});
 
 test('uses Google Maps with the style of the colour scheme', () => {
   renderMap({ colorScheme: 'dark' });

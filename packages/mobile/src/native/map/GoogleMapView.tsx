@@ -1,6 +1,7 @@
 // The Google map. Its SDK applies mapPadding to camera moves, to the reported
 // region and to the Google logo, which must stay visible.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
@@ -23,6 +24,7 @@ export default function GoogleMapView({
   onMarkerPress,
   onBoundsChange,
 }: MapViewProps) {
+  const isFocused = useIsFocused();
   const [map, setMap] = useState<MapView | null>(null);
   const [height, setHeight] = useState(0);
   const [isMapCreated, setIsMapCreated] = useState(false);
@@ -47,6 +49,9 @@ export default function GoogleMapView({
     if (isReady)
       map?.animateToRegion(toRegion(cameraMove.bounds), cameraMove.durationMs);
   }, [map, isReady, cameraMove]);
+
+  // On Android, a map that is detached before it is ready never draws its markers.
+  if (!isFocused && !isMapCreated) return null;
 
   return (
     <View

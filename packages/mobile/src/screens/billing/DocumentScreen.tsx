@@ -33,7 +33,8 @@ export default function DocumentScreen({
 
   return (
     <>
-      <View aria-hidden={isSheetOpen} style={styles.page}>
+      {/* Unflattening this view would reattach the PDF view, which reloads it. */}
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.page}>
         <ScreenFrame
           barTitle={route.params.title}
           barActions={
