@@ -5,7 +5,7 @@ export function getCurrentMonth(): string {
   return toParisMonth(new Date());
 }
 
-/** The chart pages back 12 months at a time, so its bars stay put when one is picked. */
+/** The chart pages back 12 months at a time, so its bars do not move when one is selected. */
 export function getChartLastMonth(selectedMonth: string): string {
   let lastMonth = getCurrentMonth();
   while (selectedMonth <= addMonths(lastMonth, -HISTORY_MONTH_COUNT)) {

@@ -11,7 +11,7 @@ import { showToast } from '../stores/toastStore';
 import { useIsOnline } from './useIsOnline';
 import { useUserQuery } from './useUserQuery';
 
-/** Gives the stored copy of a document at once, and downloads it again behind it. */
+/** Returns the cached copy of a document at once, and revalidates it in the background. */
 export function useDocument({ remoteFile, isImmutable }: DocumentParams) {
   const isOnline = useIsOnline();
   const query = useUserQuery({
@@ -26,7 +26,7 @@ export function useDocument({ remoteFile, isImmutable }: DocumentParams) {
     query,
     /** Changes when the stored bytes may have changed. */
     revision: isImmutable ? 0 : query.dataUpdatedAt,
-    /** Undefined while a newer report is on its way. */
+    /** Undefined while a newer report is downloading. */
     shareableFile: isBeingReplaced ? undefined : query.data,
   };
 }

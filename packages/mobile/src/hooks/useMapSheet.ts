@@ -3,16 +3,16 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme/theme';
 
-export const SHEET_STOPS = ['collapsed', 'half', 'expanded'] as const;
-export type SheetStop = (typeof SHEET_STOPS)[number];
+export const SNAP_POINT_NAMES = ['collapsed', 'half', 'expanded'] as const;
+export type SnapPointName = (typeof SNAP_POINT_NAMES)[number];
 
 /** Fits the search header above a notice and its button, on a small phone. */
 const MIN_HALF_HEIGHT = 296;
 
-function computeStopHeights(
+function computeSnapHeights(
   containerHeight: number,
   topClearance: number
-): Record<SheetStop, number> {
+): Record<SnapPointName, number> {
   const expanded = Math.min(
     Math.round(containerHeight * 0.85),
     containerHeight - topClearance
@@ -30,7 +30,7 @@ function computeStopHeights(
  * sheet. The sheet leaves `topBarHeight` uncovered below the safe area.
  */
 export function useMapSheet(topBarHeight = 0) {
-  const [stop, setStop] = useState<SheetStop>('half');
+  const [snapPoint, setSnapPoint] = useState<SnapPointName>('half');
   const [{ width, height }, setSize] = useState<{
     width: number;
     height: number;
@@ -39,18 +39,18 @@ export function useMapSheet(topBarHeight = 0) {
 
   const topClearance = top + topBarHeight + spacing.s;
   const heights = useMemo(
-    () => computeStopHeights(height, topClearance),
+    () => computeSnapHeights(height, topClearance),
     [height, topClearance]
   );
 
-  // An expanded sheet hides the map, which stays framed for the half stop.
-  const bottom = heights[stop === 'expanded' ? 'half' : stop];
+  // An expanded sheet hides the map, which stays framed for the half height.
+  const bottom = heights[snapPoint === 'expanded' ? 'half' : snapPoint];
 
   return {
-    stop,
-    setStop,
+    snapPoint,
+    setSnapPoint,
     snapPoints: useMemo(
-      () => SHEET_STOPS.map(name => heights[name]),
+      () => SNAP_POINT_NAMES.map(name => heights[name]),
       [heights]
     ),
     mapWidth: width,

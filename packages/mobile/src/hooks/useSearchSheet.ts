@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useMapSheet, type SheetStop } from './useMapSheet';
+import { useMapSheet, type SnapPointName } from './useMapSheet';
 
 /** Map search's sheet. It shows the results, the address picker or a group of places. */
 export function useSearchSheet() {
@@ -8,28 +8,29 @@ export function useSearchSheet() {
   const [groupPlaceIds, setGroupPlaceIds] = useState<string[]>([]);
 
   /** The address picker exists only in an expanded sheet. */
-  function setStop(stop: SheetStop): void {
-    sheet.setStop(stop);
-    if (stop !== 'expanded') setIsPickingAddress(false);
+  function setSnapPoint(snapPoint: SnapPointName): void {
+    sheet.setSnapPoint(snapPoint);
+    if (snapPoint !== 'expanded') setIsPickingAddress(false);
   }
 
   return {
     ...sheet,
-    setStop,
+    setSnapPoint,
     isPickingAddress,
     groupPlaceIds,
-    toggleList: () => setStop(sheet.stop === 'expanded' ? 'half' : 'expanded'),
+    toggleList: () =>
+      setSnapPoint(sheet.snapPoint === 'expanded' ? 'half' : 'expanded'),
     showAddressPicker: () => {
       setIsPickingAddress(true);
-      setStop('expanded');
+      setSnapPoint('expanded');
     },
     showGroup: (placeIds: string[]) => {
       setGroupPlaceIds(placeIds);
-      setStop('half');
+      setSnapPoint('half');
     },
     showResults: () => {
       setGroupPlaceIds([]);
-      if (sheet.stop === 'expanded') setStop('half');
+      if (sheet.snapPoint === 'expanded') setSnapPoint('half');
     },
   };
 }

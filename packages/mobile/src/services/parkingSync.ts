@@ -1,4 +1,4 @@
-// Sends entries, and keeps the parking store in step with the server.
+// Sends entries, and synchronizes the parking store with the server.
 
 import {
   buildUnconfirmedSession,
@@ -49,7 +49,7 @@ export async function saveUserSession(
   if (userId === getCurrentUserId()) await saveSession(session);
 }
 
-/** An entry that never reached the server has failed like a silent barrier. */
+/** An entry that never reached the server is recorded as a barrier timeout. */
 function handleUnknownSession(sessionId: string): Promise<void> {
   const session = findTrackedSession(sessionId)?.session;
   if (session?.revision !== UNCONFIRMED_REVISION) {

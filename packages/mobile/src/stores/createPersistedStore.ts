@@ -91,7 +91,7 @@ export function createPersistedStore<State extends object>({
 
   /**
    * A change made without the stored state must not overwrite it. An entry that
-   * fails to be read again is replaced, as its decryption key may be gone for good.
+   * fails to be read again is replaced, as its decryption key may be permanently lost.
    */
   async function recoverStoredEntry(): Promise<void> {
     const json = await getStorage()

@@ -9,43 +9,44 @@ import {
   type ReactNode,
 } from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { SHEET_STOPS, type SheetStop } from '../../hooks/useMapSheet';
+import { SNAP_POINT_NAMES, type SnapPointName } from '../../hooks/useMapSheet';
 import MapSheetBackground from './MapSheetBackground';
 import MapSheetHandle from './MapSheetHandle';
 
 interface MapSheetProps {
-  stop: SheetStop;
-  /** The height of each of SHEET_STOPS. */
+  snapPoint: SnapPointName;
+  /** The height of each of SNAP_POINT_NAMES. */
   snapPoints: number[];
   /** Called after a drag, and with 'half' by Android's back button while expanded. */
-  onStopChange: (stop: SheetStop) => void;
+  onSnapPointChange: (snapPoint: SnapPointName) => void;
   /** Scrolling content needs @gorhom/bottom-sheet's own scroll views. */
   children: ReactNode;
 }
 
 export default function MapSheet({
-  stop,
+  snapPoint,
   snapPoints,
-  onStopChange,
+  onSnapPointChange,
   children,
 }: MapSheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
-  const index = SHEET_STOPS.indexOf(stop);
+  const index = SNAP_POINT_NAMES.indexOf(snapPoint);
   // A changing `index` prop makes the library write a shared value during render.
   const [initialIndex] = useState(index);
   useEffect(() => {
     sheetRef.current?.snapToIndex(index);
   }, [index]);
-  useBackHandler(stop === 'expanded', () => onStopChange('half'));
+  useBackHandler(snapPoint === 'expanded', () => onSnapPointChange('half'));
 
   const renderHandle = useCallback(
-    () => <MapSheetHandle stopIndex={index} />,
+    () => <MapSheetHandle snapIndex={index} />,
     [index]
   );
 
   function handleChange(newIndex: number): void {
-    const newStop = SHEET_STOPS[newIndex];
-    if (newStop && newStop !== stop) onStopChange(newStop);
+    const newSnapPoint = SNAP_POINT_NAMES[newIndex];
+    if (newSnapPoint && newSnapPoint !== snapPoint)
+      onSnapPointChange(newSnapPoint);
   }
 
   return (

@@ -4,22 +4,22 @@ import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { SHEET_STOPS } from '../../hooks/useMapSheet';
+import { SNAP_POINT_NAMES } from '../../hooks/useMapSheet';
 import { radii, spacing } from '../../theme/theme';
 
 interface MapSheetHandleProps {
-  stopIndex: number;
+  snapIndex: number;
 }
 
-export default function MapSheetHandle({ stopIndex }: MapSheetHandleProps) {
+export default function MapSheetHandle({ snapIndex }: MapSheetHandleProps) {
   const { t } = useTranslation();
   const sheet = useBottomSheet();
   const { colors } = useTheme();
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const newIndex =
-      stopIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
-    if (SHEET_STOPS[newIndex]) sheet.snapToIndex(newIndex);
+      snapIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (SNAP_POINT_NAMES[newIndex]) sheet.snapToIndex(newIndex);
   }
 
   return (
@@ -29,8 +29,8 @@ export default function MapSheetHandle({ stopIndex }: MapSheetHandleProps) {
       accessibilityRole="adjustable"
       aria-label={t('common.sheetHeight')}
       aria-valuemin={0}
-      aria-valuemax={SHEET_STOPS.length - 1}
-      aria-valuenow={stopIndex}
+      aria-valuemax={SNAP_POINT_NAMES.length - 1}
+      aria-valuenow={snapIndex}
       accessibilityActions={[
         { name: 'increment', label: t('common.raiseSheet') },
         { name: 'decrement', label: t('common.lowerSheet') },

@@ -62,7 +62,7 @@ export default function SearchSheetContent({
     <>
       <SearchHeader
         search={search}
-        isListShown={sheet.stop === 'expanded'}
+        isListShown={sheet.snapPoint === 'expanded'}
         onDestinationPress={sheet.showAddressPicker}
         onListToggle={sheet.toggleList}
         onKindChange={onKindChange}

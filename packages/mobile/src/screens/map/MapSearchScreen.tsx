@@ -57,8 +57,8 @@ export default function MapSearchScreen({ route }: MapSearchScreenProps) {
       />
       <MapSheet
         snapPoints={sheet.snapPoints}
-        stop={sheet.stop}
-        onStopChange={sheet.setStop}
+        snapPoint={sheet.snapPoint}
+        onSnapPointChange={sheet.setSnapPoint}
       >
         <SearchSheetContent
           search={search}

@@ -11,7 +11,7 @@ import EndpointsBar, {
 import TripMap from '../../components/trips/TripMap';
 import TripOverview from '../../components/trips/TripOverview';
 import UnitPriceForm from '../../components/trips/UnitPriceForm';
-import { useMapSheet, type SheetStop } from '../../hooks/useMapSheet';
+import { useMapSheet, type SnapPointName } from '../../hooks/useMapSheet';
 import { useSavedTrip } from '../../hooks/useSavedTrips';
 import { useTripPlanner } from '../../hooks/useTripPlanner';
 
@@ -25,15 +25,15 @@ export default function PlanTripScreen({ route }: PlanTripScreenProps) {
   const sheet = useMapSheet(ENDPOINTS_BAR_HEIGHT);
   const [isEditingPrice, setIsEditingPrice] = useState(false);
 
-  function changeStop(stop: SheetStop): void {
+  function changeSnapPoint(snapPoint: SnapPointName): void {
     endpoints.editEndpoint(undefined);
     setIsEditingPrice(false);
-    sheet.setStop(stop);
+    sheet.setSnapPoint(snapPoint);
   }
 
   function editPrice(): void {
     setIsEditingPrice(true);
-    sheet.setStop('expanded');
+    sheet.setSnapPoint('expanded');
   }
 
   function applyPrice(priceMilliEuro: number | undefined): void {
@@ -75,8 +75,8 @@ export default function PlanTripScreen({ route }: PlanTripScreenProps) {
       />
       <MapSheet
         snapPoints={sheet.snapPoints}
-        stop={endpoints.editedName ? 'expanded' : sheet.stop}
-        onStopChange={changeStop}
+        snapPoint={endpoints.editedName ? 'expanded' : sheet.snapPoint}
+        onSnapPointChange={changeSnapPoint}
       >
         {renderSheetContent()}
       </MapSheet>

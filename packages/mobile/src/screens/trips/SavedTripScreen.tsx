@@ -47,8 +47,8 @@ export default function SavedTripScreen({ route }: SavedTripScreenProps) {
       <EndpointsBar endpoints={outboundLeg} />
       <MapSheet
         snapPoints={sheet.snapPoints}
-        stop={sheet.stop}
-        onStopChange={sheet.setStop}
+        snapPoint={sheet.snapPoint}
+        onSnapPointChange={sheet.setSnapPoint}
       >
         <SavedTripDetails
           trip={trip}

@@ -1,4 +1,4 @@
-// The operator's view of unsettled stays, and their settlement by hand.
+// The operator's view of unsettled stays, and their manual settlement.
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
