@@ -60,7 +60,7 @@ export const parking = {
   entryUnconfirmed:
     'No answer received. If the barrier opened, drive in: the session will appear when the network is back.',
   exitQueued:
-    'Your exit is waiting for a network and will be sent again automatically. If the barrier stays closed, use the intercom.',
+    'Your exit is waiting for a network. Keep the app open: it retries by itself. If the barrier stays closed, use the intercom.',
   exitQueuedSignedOut:
     'Your exit request is waiting. Sign in again to send it, or use the intercom.',
   signedOut:

@@ -61,7 +61,7 @@ export const parking = {
   entryUnconfirmed:
     'Réponse non reçue. Si la barrière s’est ouverte, entrez : le stationnement s’affichera au retour du réseau.',
   exitQueued:
-    'Sortie en attente de réseau : elle sera renvoyée automatiquement. Si la barrière reste fermée, utilisez l’interphone.',
+    'Sortie en attente de réseau. Gardez l’application ouverte : elle réessaie seule. Si la barrière reste fermée, utilisez l’interphone.',
   exitQueuedSignedOut:
     'Votre demande de sortie attend. Reconnectez-vous pour l’envoyer, ou utilisez l’interphone.',
   signedOut:
