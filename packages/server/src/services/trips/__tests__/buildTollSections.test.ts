@@ -142,6 +142,24 @@ describe('toll road without a booth', () => {
       ['O', 180],
     ]);
   });
+
+  test.each([
+    ['before', '-1 =370 A =40 B -1', [null, 400]],
+    ['after', '-1 A =40 B =370 -1', [400, null]],
+    ['between', '-1 A =40 B =370 O -1', [400, null, 180]],
+  ])(
+    'is unpriced if very long, %s priced sections',
+    (_name, route, expectedCents) => {
+      const sections = listSections(route, { 'A → B': 400, O: 180 });
+      expect(sections.map(([, cents]) => cents)).toEqual(expectedCents);
+    }
+  );
+
+  test('is covered at any length between an entry and its exit', () => {
+    expect(listSections('=40 A =375 B =30', { 'A → B': 4090 })).toEqual([
+      ['A → B', 4090],
+    ]);
+  });
 });
 
 describe('for any sequence of pairs, barriers and stray booths', () => {

@@ -73,6 +73,23 @@ describe('OpenTollData', () => {
     expect(await listAmounts()).toEqual([710, 150]);
   });
 
+  test('a barrier that joins a closed system loses its older price', async () => {
+    await importTolls(
+      server,
+      {
+        stations: [
+          ['GAMMA', 'Gamma', 12, '[4]', 'close'],
+          ['ALPHA', 'Alpha', 10, '[2]', 'close'],
+          ['DELTA', 'Delta', '', '[6]', 'close'],
+        ],
+        pairs: [['ALPHA', 'DELTA', '12', '', '', '', '']],
+        barriers: [],
+      },
+      '2026-02-01'
+    );
+    expect(await listAmounts()).toEqual([1200]);
+  });
+
   test('the same start date corrects a price', async () => {
     await importTolls(server, { pairs: [buildPair('7,2')] });
     expect(await listAmounts()).toEqual([720, 150]);
@@ -148,6 +165,14 @@ describe("the operators' layout", () => {
       "010,Péage d'Alpha,12,GAMMA,67.0,7.4,11.5,16.6,22.9,4.6"
     );
     expect(await listAmounts()).toEqual([740, 150]);
+  });
+
+  test('a truncated file changes nothing', async () => {
+    const { exitCode } = await importOperatorRow(
+      '10,ALPHA,12,GAMMA,67,8,8,8,8,8\n12,GAMMA,10,AL'
+    );
+    expect(exitCode).toBe(1);
+    expect(await listAmounts()).toEqual([710, 150]);
   });
 
   test.each(['10,OMEGA', '99,ALPHA'])(

@@ -68,6 +68,7 @@ export async function readTariffFile<Column extends string>(
   };
   const rows = readCsv(filePath, fileReporter, {
     ...layout,
+    refusesTruncatedFile: true,
     parseRow: handleRow,
   });
   try {

@@ -11,6 +11,8 @@ import type {
 
 /** toll=yes also covers a concession's free ends, which are shorter than this. */
 const MAX_FREE_END_LENGTH_M = 50_000;
+/** No barrier covers more toll road than this, so a longer one lacks a booth. */
+const MAX_UNCHARGED_LENGTH_M = 200_000;
 
 /** An open barrier lies outside any closed system, so no pair spans one. */
 function listCharges(stretch: TollStretch, tariffs: TariffTable): Charge[] {
@@ -38,28 +40,50 @@ function buildUnpricedSection(
   return { name: name ?? roadName, amountCents: null, validFrom: null };
 }
 
-/** Consecutive booths without a tariff become one section. */
+/** Returns an unpriced section if the toll road between two offsets is too long to be free. */
+function listGapSections(
+  nodes: RouteNode[],
+  startOffsetM: number,
+  endOffsetM: number
+): TollSection[] {
+  if (endOffsetM - startOffsetM <= MAX_UNCHARGED_LENGTH_M) return [];
+  const middleOffsetM = (startOffsetM + endOffsetM) / 2;
+  const middleNode = nodes.findLast(node => node.offsetM <= middleOffsetM);
+  return [buildUnpricedSection([], middleNode?.roadName ?? '')];
+}
+
+/** Consecutive booths without a tariff become one section, which includes the road around them. */
 function toSections(
   charges: Charge[],
-  roadName: string,
+  stretch: TollStretch,
+  nodes: RouteNode[],
   vehicleClass: VehicleClass
 ): TollSection[] {
   const sections: TollSection[] = [];
   let unpricedBooths: PassedBooth[] = [];
-  for (const [index, { booth, tariff }] of charges.entries()) {
-    if (tariff) {
-      const { name, validFrom, pricesCents } = tariff;
-      const amountCents = pricesCents[vehicleClass - 1] ?? null;
-      sections.push({ name, amountCents, validFrom });
+  let gapStartOffsetM = stretch.startOffsetM;
+
+  function endGap(endOffsetM: number): void {
+    if (unpricedBooths.length > 0) {
+      sections.push(buildUnpricedSection(unpricedBooths, stretch.roadName));
+    } else {
+      sections.push(...listGapSections(nodes, gapStartOffsetM, endOffsetM));
+    }
+    unpricedBooths = [];
+  }
+
+  for (const { booth, exit = booth, tariff } of charges) {
+    if (!tariff) {
+      unpricedBooths.push(booth);
       continue;
     }
-    unpricedBooths.push(booth);
-    const nextCharge = charges[index + 1];
-    if (!nextCharge || nextCharge.tariff) {
-      sections.push(buildUnpricedSection(unpricedBooths, roadName));
-      unpricedBooths = [];
-    }
+    endGap(booth.offsetM);
+    const { name, validFrom, pricesCents } = tariff;
+    const amountCents = pricesCents[vehicleClass - 1] ?? null;
+    sections.push({ name, amountCents, validFrom });
+    gapStartOffsetM = exit.offsetM;
   }
+  endGap(stretch.endOffsetM);
   return sections;
 }
 
@@ -73,11 +97,10 @@ export function buildTollSections(
   return splitTollStretches(nodes).flatMap(stretch => {
     if (stretch.booths.length > 0) {
       const charges = listCharges(stretch, tariffs);
-      return toSections(charges, stretch.roadName, vehicleClass);
+      return toSections(charges, stretch, nodes, vehicleClass);
     }
-    const isFree = routeHasBooth
-      ? stretch.lengthM <= MAX_FREE_END_LENGTH_M
-      : stretch.lengthM === 0;
+    const lengthM = stretch.endOffsetM - stretch.startOffsetM;
+    const isFree = lengthM <= (routeHasBooth ? MAX_FREE_END_LENGTH_M : 0);
     return isFree ? [] : [buildUnpricedSection([], stretch.roadName)];
   });
 }

@@ -47,8 +47,22 @@ export async function loadTariffTable(
     rows.find(
       row => row.entryNodeId === entryNodeId && row.exitNodeId === exitNodeId
     );
+
+  /** A newer pair with this booth means that it has joined a closed system. */
+  function findBarrier(nodeId: number): Tariff | undefined {
+    const barrier = findTariff(nodeId, nodeId);
+    const isSuperseded =
+      barrier &&
+      rows.some(
+        row =>
+          [row.entryNodeId, row.exitNodeId].includes(nodeId) &&
+          row.validFrom > barrier.validFrom
+      );
+    return isSuperseded ? undefined : barrier;
+  }
+
   return {
-    findBarrier: ({ nodeId }) => findTariff(nodeId, nodeId),
+    findBarrier: booth => findBarrier(booth.nodeId),
     findPair: (entry, exit) => findTariff(entry.nodeId, exit.nodeId),
   };
 }

@@ -52,8 +52,8 @@ function chargeAcrossBarrier(
   if (!tariffs.findPair(entry, exit)) {
     // The barrier ends one closed system and starts the next.
     const charges = [
-      { booth: entry, tariff: findPair(entry, barrier) },
-      { booth: barrier, tariff: findPair(barrier, exit) },
+      { booth: entry, exit: barrier, tariff: findPair(entry, barrier) },
+      { booth: barrier, exit, tariff: findPair(barrier, exit) },
     ];
     return charges.every(charge => charge.tariff) ? charges : undefined;
   }
@@ -65,8 +65,8 @@ function chargeAcrossBarrier(
   if (!tariff || (canBeExit && canBeEntry)) return undefined;
   // A barrier of the same system is covered by the through price.
   return canBeExit || canBeEntry
-    ? [{ booth: entry, tariff }]
-    : [{ booth: entry, tariff }, { booth: barrier }];
+    ? [{ booth: entry, exit, tariff }]
+    : [{ booth: entry, exit, tariff }, { booth: barrier }];
 }
 
 /** Lists the ways to charge the first one, two or three of `booths`. */
@@ -82,7 +82,7 @@ function listLeadingPairings(
   ];
   const tariff = nextBooth && findPair(booth, nextBooth);
   if (tariff) {
-    const charges = [{ booth, tariff }];
+    const charges = [{ booth, exit: nextBooth, tariff }];
     pairings.push({ boothCount: 2, charges, intermediateCount: 0 });
   }
   const charges = chargeAcrossBarrier(booths, tariffs, findPair);

@@ -45,7 +45,8 @@ export function splitTollStretches(nodes: RouteNode[]): TollStretch[] {
       if (!stretch || leavesTollNetwork(freeNodes, node)) {
         stretch = {
           roadName: '',
-          lengthM: 0,
+          startOffsetM: node.offsetM,
+          endOffsetM: node.offsetM,
           booths: [],
           isEnclosed: index > 0,
         };
@@ -54,7 +55,7 @@ export function splitTollStretches(nodes: RouteNode[]): TollStretch[] {
       freeNodes = [];
       addBooth(stretch, node);
       if (isTollRoad && nextNode) {
-        stretch.lengthM += nextNode.offsetM - node.offsetM;
+        stretch.endOffsetM = nextNode.offsetM;
         stretch.roadName ||= node.roadName;
       }
     }

@@ -22,7 +22,8 @@ export interface PassedBooth extends Booth {
 /** A part of a route that never leaves the toll network. */
 export interface TollStretch {
   roadName: string;
-  lengthM: number;
+  startOffsetM: number;
+  endOffsetM: number;
   booths: PassedBooth[];
   /** The route uses a free road both before and after it. */
   isEnclosed: boolean;
@@ -45,5 +46,7 @@ export interface TariffTable {
 /** A section of a route. Without a tariff, it is one booth that is not priced. */
 export interface Charge {
   booth: PassedBooth;
+  /** Set if `booth` is the entry of a closed section. */
+  exit?: PassedBooth;
   tariff?: Tariff;
 }
