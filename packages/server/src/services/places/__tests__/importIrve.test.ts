@@ -94,6 +94,33 @@ describe('import ev', () => {
     ).toEqual([]);
   });
 
+  test("an AC socket on its own row does not take its DC cabinet's power", async () => {
+    await importPoints(
+      { puissance_nominale: '180' },
+      {
+        puissance_nominale: '180',
+        prise_type_2: '0',
+        prise_type_combo_ccs: '1',
+      }
+    );
+
+    expect((await getOnlyPlace('ev')).details.connectorGroups).toEqual([
+      { connector: 'type2', pointCount: 1, maxPowerKw: 43 },
+      { connector: 'ccs', pointCount: 1, maxPowerKw: 180 },
+    ]);
+  });
+
+  test('of two sources, the one updated later shows', async () => {
+    await importPoints({ puissance_nominale: '11', date_maj: '2026-07-01' });
+    const olderRow = buildIrveRow({
+      id_pdc_itinerance: 'FRWATE1',
+      date_maj: '2026-06-01',
+    });
+    await server.runImport('ev', formatCsv([olderRow]), '--source', 'partial');
+
+    expect((await getOnlyPlace('ev')).details.maxPowerKw).toBe(11);
+  });
+
   test.each([
     ['150000', 150],
     ['7,4', 7.4],

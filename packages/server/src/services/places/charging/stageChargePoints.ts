@@ -8,12 +8,9 @@ import { readBatches } from '../../../db/readBatches';
 import { groupIntoBatches } from '../../imports/groupIntoBatches';
 import type { Counts, Reporter } from '../../imports/reporter';
 import type { PlaceStaging } from '../pipeline/importPlaces';
-import { buildChargingPlace } from './buildChargingPlace';
+import type { PlaceInput } from '../pipeline/placeInput';
 import type { ChargePoint } from './chargePoint';
-import { groupIntoSpots } from './groupIntoSpots';
-
-/** A network's own OCPI data is fresher than its entry in the national file. */
-const PRECEDENCE_BY_FORMAT = { irve: 0, ocpi: 1 };
+import { groupIntoSpots, type Spot } from './groupIntoSpots';
 
 async function* buildPointRows(
   points: AsyncIterable<ChargePoint>
@@ -58,7 +55,7 @@ async function* readSortedPoints(db: Database): AsyncGenerator<ChargePoint> {
 export async function stageChargePoints(
   { db, copyRows, stagePlaces }: PlaceStaging,
   points: AsyncIterable<ChargePoint>,
-  format: keyof typeof PRECEDENCE_BY_FORMAT,
+  buildPlace: (spot: Spot) => PlaceInput,
   reporter: Reporter
 ): Promise<Counts> {
   await sql`
@@ -69,11 +66,10 @@ export async function stageChargePoints(
     ) on commit drop`.execute(db);
   const rowCount = await copyRows('staged_points', buildPointRows(points));
 
-  const precedence = PRECEDENCE_BY_FORMAT[format];
   const spots = groupIntoSpots(readSortedPoints(db));
   let pointCount = 0;
   for await (const batch of groupIntoBatches(spots)) {
-    await stagePlaces(batch.map(spot => buildChargingPlace(spot, precedence)));
+    await stagePlaces(batch.map(buildPlace));
     for (const spot of batch) pointCount += spot.points.length;
     reporter.reportProgress(pointCount, 'charge points grouped');
   }

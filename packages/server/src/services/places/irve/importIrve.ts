@@ -7,6 +7,7 @@ import {
   importPlaces,
   type SourceOptions,
 } from '../pipeline/importPlaces';
+import { buildIrvePlace } from './buildIrvePlace';
 import {
   OPTIONAL_COLUMNS,
   parseIrveRow,
@@ -28,7 +29,12 @@ export function importIrve(
       refusesTruncatedFile: true,
       parseRow: row => parseIrveRow(row, source),
     });
-    const counts = await stageChargePoints(staging, points, 'irve', reporter);
+    const counts = await stageChargePoints(
+      staging,
+      points,
+      buildIrvePlace,
+      reporter
+    );
     return { replacedSources: [source], counts };
   });
 }

@@ -1,6 +1,6 @@
 // Reads a row of the static IRVE file (etalab/schema-irve), which is one point.
 
-import type { Connector, Coordinates } from '@voiela/shared';
+import type { Coordinates } from '@voiela/shared';
 import type { CsvRow } from '../../imports/csvRow';
 import { RowError } from '../../imports/errors';
 import { parseDate } from '../../imports/parseDates';
@@ -44,8 +44,6 @@ export const OPTIONAL_COLUMNS = [
   'last_modified',
 ] as const;
 
-const MAX_DOMESTIC_POWER_KW = 3.7;
-const MAX_AC_POWER_KW = 43;
 const MAX_PRICE_TEXT_LENGTH = 500;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const PRICE_PLACEHOLDER_PATTERN =
@@ -61,20 +59,6 @@ function parseCoordinates(text: string): Coordinates {
   return parseFrenchFeedPosition(toNumber(values[1]), toNumber(values[0]));
 }
 
-/**
- * The file gives one power per point, that of its strongest connector. A
- * domestic socket, or an AC socket beside a DC cable, cannot deliver it.
- */
-function getPowerLimitKw(
-  connector: Connector,
-  connectors: Connector[]
-): number {
-  if (connector === 'domestic') return MAX_DOMESTIC_POWER_KW;
-  const hasDcCable =
-    connectors.includes('ccs') || connectors.includes('chademo');
-  return connector === 'type2' && hasDcCable ? MAX_AC_POWER_KW : Infinity;
-}
-
 function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
   const powerKw = normalizePowerKw(
     toNumber(row.getText('puissance_nominale').replace(/\s|k?W$/gi, ''))
@@ -83,11 +67,7 @@ function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
     parseFlag(row.getText(column))
   ).map(([connector]) => connector);
   if (connectors.length === 0) return [{ connector: 'other', powerKw }];
-  return connectors.map(connector => ({
-    connector,
-    powerKw:
-      powerKw && Math.min(powerKw, getPowerLimitKw(connector, connectors)),
-  }));
+  return connectors.map(connector => ({ connector, powerKw }));
 }
 
 /** The consolidated file's last_modified orders rows of one date_maj. */

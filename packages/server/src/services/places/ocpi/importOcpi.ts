@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../context';
 import type { Counts, Reporter } from '../../imports/reporter';
+import { buildChargingPlace } from '../charging/buildChargingPlace';
 import { saveStatuses } from '../charging/saveStatuses';
 import { stageChargePoints } from '../charging/stageChargePoints';
 import type { JsonObject } from '../parsing/looseValues';
@@ -13,6 +14,9 @@ import {
 } from '../pipeline/importPlaces';
 import { loadTariffs, type TariffIndex } from './loadTariffs';
 import { getNetworkKey, parseLocation } from './parseLocation';
+
+/** Above any IRVE place's: a network's own data is fresher than the national file. */
+const OCPI_PRECEDENCE = 10_000_000;
 
 const STAGED_STATUS_QUERY = sql`
   select id, status."isAvailable", status."observedAt"
@@ -68,7 +72,7 @@ export async function importOcpi(
     const pointCounts = await stageChargePoints(
       staging,
       points,
-      'ocpi',
+      spot => buildChargingPlace(spot, OCPI_PRECEDENCE),
       reporter
     );
     await saveStatuses(staging.db, STAGED_STATUS_QUERY);
