@@ -49,6 +49,16 @@ await server.runImport(
   formatCsv([
     buildBestRow(),
     buildBestRow({
+      municipality_id: '21001',
+      municipality_name_fr: 'Anderlecht',
+      municipality_name_nl: 'Anderlecht',
+      postcode: '1070',
+      postname_fr: 'Anderlecht',
+      postname_nl: 'Anderlecht',
+      streetname_fr: 'Chaussée de Mons',
+      streetname_nl: 'Bergensesteenweg',
+    }),
+    buildBestRow({
       'EPSG:4326_lat': 51.218,
       house_number: '50A',
       municipality_id: '11002',
@@ -90,6 +100,8 @@ describe('towns', () => {
     ['saint denis 93', 'Saint-Denis, Seine-Saint-Denis'],
     ['Saint-Denis, La Réunion', 'Saint-Denis, La Réunion'],
     ['Dijon, France', "Dijon, Côte-d'Or"],
+    ['lyon france', 'Lyon, Rhône'],
+    ['fort de france', 'Fort-de-France, Martinique'],
     ['lyno', 'Lyon, Rhône'],
     ['toulose', 'Toulouse, Haute-Garonne'],
     ['strasbuo', 'Strasbourg, Bas-Rhin'],
@@ -114,6 +126,19 @@ describe('towns', () => {
       'Paris, Île-de-France'
     );
   });
+
+  test.each([
+    ["l'arbresle", 'Rhône'],
+    ['le mont saint michel', 'Manche'],
+  ])(
+    '"%s", which has no position, gives the towns of its postcode',
+    async (text, expectedArea) => {
+      const results = await requestResults(text);
+      expect(new Set(results.map(result => result.area))).toEqual(
+        new Set([expectedArea])
+      );
+    }
+  );
 
   test('the larger of two namesakes comes first', async () => {
     expect(await requestFirstLabel('Valence')).toBe('Valence, Drôme');
@@ -151,6 +176,10 @@ describe('streets', () => {
     ['rue de la loi 16 bte 2', 'Rue de la Loi 16, 1000 Bruxelles'],
     ['16 rue de la loi bruxelles', 'Rue de la Loi 16, 1000 Bruxelles'],
     ['Wetstraat 16, 1000 Brussel', 'Wetstraat 16, 1000 Brussel'],
+    [
+      'chaussee de mons 16, 1070 bruxelles',
+      'Chaussée de Mons 16, 1070 Bruxelles',
+    ],
     ['meir 50 a anvers', 'Meir 50A, 2000 Anvers'],
   ])('"%s" gives %s', async (text, label) => {
     expect(await requestFirstLabel(text)).toBe(label);

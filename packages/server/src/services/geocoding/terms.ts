@@ -19,6 +19,11 @@ export function getNameMarker(nameKey: string): string {
   return `=${nameKey}`;
 }
 
+/** The only term of a town that has no position. */
+export function getUnpositionedMarker(nameKey: string): string {
+  return `?${nameKey}`;
+}
+
 /** Identifies a grid cell of about 11 km by 8 km, or one offset from it. */
 export function getCellMarker(
   { lat, lng }: Coordinates,

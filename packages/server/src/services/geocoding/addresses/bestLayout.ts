@@ -60,12 +60,20 @@ function splitPostalName(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Addresses throughout the Brussels region are written with the city's name. */
+function parseLocalityNames(row: CsvRow<Column>): string[] {
+  const names = parseNames(row, 'postname').flatMap(splitPostalName);
+  return row.getText('region_code').toUpperCase() === 'BE-BRU'
+    ? [...names, 'Bruxelles', 'Brussel']
+    : names;
+}
+
 function parseRow(row: CsvRow<Column>): Address | null {
   if (INACTIVE_STATUSES.has(row.getText('status').toLowerCase())) return null;
   return {
     municipalityId: `BE-${row.parse('municipality_id', parseNisCode)}`,
     municipalityNames: parseRequiredNames(row, 'municipality_name'),
-    localityNames: parseNames(row, 'postname').flatMap(splitPostalName),
+    localityNames: parseLocalityNames(row),
     postcode: row.parseOptional('postcode', parsePostcode) ?? '',
     streetNames: parseRequiredNames(row, 'streetname'),
     houseNumber: row.parseOptional('house_number', parseHouseNumberKey) ?? '',

@@ -10,7 +10,11 @@ import type { ScoredResult } from './ranking';
 import { resolveTokens } from './resolveTokens';
 import { restoreMissingSpace } from './restoreMissingSpace';
 import { searchStreets } from './searchStreets';
-import { searchTowns, searchTrailingTown } from './searchTowns';
+import {
+  findUnpositionedPostcode,
+  searchTowns,
+  searchTrailingTown,
+} from './searchTowns';
 
 const MAX_RESULT_COUNT = 10;
 const SAME_TOWN_DISTANCE_M = 10_000;
@@ -61,6 +65,15 @@ async function searchWithFallbacks(
 ): Promise<ScoredResult[]> {
   const { words, tokens, results } = await searchIndexes(db, text, origin);
   if (results.length > 0) return results;
+
+  // "France" also ends names, so it is only dropped when nothing matches.
+  if (words.length > 1 && words.at(-1) === 'france') {
+    return searchWithFallbacks(db, words.slice(0, -1).join(' '), origin);
+  }
+
+  // The later fallbacks would give a distant town with a similar name.
+  const postcode = await findUnpositionedPostcode(db, tokens);
+  if (postcode) return (await searchIndexes(db, postcode, origin)).results;
 
   const spacedText = await restoreMissingSpace(db, words);
   if (spacedText) {

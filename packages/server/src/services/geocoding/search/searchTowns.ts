@@ -2,6 +2,7 @@ import type { Coordinates } from '@voiela/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { getParentCityName } from '../names';
+import { getUnpositionedMarker } from '../terms';
 import { listTownContext, type Town } from '../towns/town';
 import { isNumeric, toIndexWords } from '../words';
 import { indexNames, matchNames } from './matchNames';
@@ -16,6 +17,7 @@ import type { Token } from './resolveTokens';
 import {
   buildTokenQuery,
   buildWholeNameQuery,
+  buildWordsQuery,
   getTokensKey,
   joinWithAnd,
   listRequiredTokens,
@@ -118,4 +120,17 @@ export async function searchTrailingTown(
     towns.flatMap(town => scoreTown(town, suffix, origin))
   );
   return resultLists.find(results => results.length > 0) ?? [];
+}
+
+/** Returns the postcode of the largest town without a position that `tokens` name in full. */
+export async function findUnpositionedPostcode(
+  db: Database,
+  tokens: Token[]
+): Promise<string | null> {
+  const query = buildWordsQuery([getUnpositionedMarker(getTokensKey(tokens))]);
+  const { rows } = await sql<{ postcode: string | null }>`
+    select postcodes ->> 0 as postcode from towns
+    where terms @@ ${query}::tsquery
+    order by population desc limit 1`.execute(db);
+  return rows[0]?.postcode ?? null;
 }

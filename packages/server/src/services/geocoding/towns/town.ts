@@ -1,6 +1,7 @@
 import type { CopyRow } from '../../../db/bulkTransaction';
 import type { TownsTable } from '../../../db/tables/geocoding';
-import { formatTerms, getNameMarker } from '../terms';
+import { formatTerms, getNameMarker, getUnpositionedMarker } from '../terms';
+import { toIndexWords, toNameKey } from '../words';
 
 export type Town = Omit<TownsTable, 'terms'>;
 
@@ -15,7 +16,7 @@ export function listTownContext({
   return [...postcodes, area, ...(departmentCode ? [departmentCode] : [])];
 }
 
-/** In the column order of `towns`. A town with no position has no terms. */
+/** In the column order of `towns`. */
 export function toTownCopyRow(town: Town): CopyRow {
   const markers = town.aliases.map(getNameMarker);
   return [
@@ -31,7 +32,7 @@ export function toTownCopyRow(town: Town): CopyRow {
     town.lat,
     town.lng,
     town.lat === null
-      ? ''
+      ? getUnpositionedMarker(toNameKey(toIndexWords(town.names[0])))
       : formatTerms(town.names, listTownContext(town), markers),
   ];
 }
