@@ -67,6 +67,24 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ((status = 'active') = (deactivated_at is null))
     );
 
+    -- Append-only histories. For a month, the last row whose from_month is not
+    -- later applies.
+    create table plan_fee_history (
+      id bigint generated always as identity,
+      plan_code text not null references plans,
+      from_month text collate "C" not null,
+      fee_kind text not null,
+      fee_cents integer not null,
+      primary key (plan_code, id)
+    );
+    create table subscription_plan_history (
+      id bigint generated always as identity,
+      user_id uuid not null references users,
+      from_month text collate "C" not null,
+      plan_code text not null,
+      primary key (user_id, id)
+    );
+
     create table tags (
       id uuid primary key default gen_random_uuid(),
       user_id uuid not null references users,

@@ -60,6 +60,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       month text collate "C" not null,
       invoice_id uuid not null references invoices,
       amount_cents integer not null check (amount_cents >= 0),
+      plan_name text not null,
       primary key (tag_id, month)
     );
 

@@ -13,7 +13,6 @@ export interface BuyerSnapshot {
   customerRef: string;
   name: string;
   address: PostalAddress;
-  planName: string;
   paymentLast4: string;
   tags: { id: string; number: string; plate: string }[];
 }
@@ -57,6 +56,7 @@ export interface BillingTables {
     month: string;
     invoiceId: string;
     amountCents: number;
+    planName: string;
   };
   payments: {
     invoiceId: string;

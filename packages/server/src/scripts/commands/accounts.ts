@@ -1,3 +1,4 @@
+import { Option } from 'commander';
 import { migrateDatabase } from '../../db/migrate';
 import { importOperator } from '../../services/accounts/importOperator';
 import { importSubscribers } from '../../services/accounts/importSubscribers';
@@ -6,7 +7,15 @@ import { getUserByEmail } from '../../services/accounts/users';
 import { inviteSubscribers } from '../../services/auth/inviteSubscribers';
 import { clearLoginAttempts } from '../../services/auth/loginLock';
 import { createPasswordLink } from '../../services/auth/passwordLinks';
+import type { PlanChangeOptions } from '../../services/billing/planHistory';
+import { parseMonth } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
+import { toArgumentParser } from '../toArgumentParser';
+
+const FROM_MONTH_OPTION = new Option(
+  '--from-month <YYYY-MM>',
+  'the first month billed with a changed plan or fee (default: the current one)'
+).argParser(toArgumentParser(parseMonth));
 
 export function registerAccountsCommands(cli: Cli): void {
   // Not audited: the audit table may not exist, and kysely_migration records it.
@@ -23,8 +32,9 @@ export function registerAccountsCommands(cli: Cli): void {
     .getGroup('import')
     .command('operator <file>')
     .description('Load the seller, support contacts, links and plans (JSON)')
-    .action((file: string) =>
-      cli.runMutation(context => importOperator(context, file))
+    .addOption(FROM_MONTH_OPTION)
+    .action((file: string, options: PlanChangeOptions) =>
+      cli.runMutation(context => importOperator(context, file, options))
     );
 
   cli
@@ -32,9 +42,10 @@ export function registerAccountsCommands(cli: Cli): void {
     .command('subscribers <file>')
     .description('Load subscribers from a CSV file with one row per tag')
     .addHelpText('after', `\nColumns: ${SUBSCRIBER_COLUMNS.join(', ')}`)
-    .action((file: string) =>
+    .addOption(FROM_MONTH_OPTION)
+    .action((file: string, options: PlanChangeOptions) =>
       cli.runMutation((context, reporter) =>
-        importSubscribers(context, file, reporter)
+        importSubscribers(context, file, reporter, options)
       )
     );
 

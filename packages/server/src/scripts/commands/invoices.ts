@@ -1,4 +1,4 @@
-import { monthSchema, type Invoice } from '@voiela/shared';
+import type { Invoice } from '@voiela/shared';
 import {
   forEachInvoice,
   loadDocumentByNumber,
@@ -8,8 +8,8 @@ import {
   type DocumentNumber,
 } from '../../services/billing/parseDocumentNumber';
 import {
-  createSchemaParser,
   parseIdentifier,
+  parseMonth,
 } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
 import { saveOutputFile } from '../saveOutputFile';
@@ -43,7 +43,7 @@ export function registerInvoiceCommands(cli: Cli): void {
     .option(
       '--month <YYYY-MM>',
       'only this billed month',
-      toArgumentParser(createSchemaParser(monthSchema, 'a month'))
+      toArgumentParser(parseMonth)
     )
     .option(
       '--customer <reference>',

@@ -8,6 +8,10 @@ import {
 } from '@voiela/shared';
 import * as yup from 'yup';
 import type { ServerContext } from '../../context';
+import {
+  recordFeeChanges,
+  type PlanChangeOptions,
+} from '../billing/planHistory';
 import { readJson } from '../imports/readText';
 import type { Counts } from '../imports/reporter';
 
@@ -58,8 +62,9 @@ const operatorFileSchema = yup.object({
 
 /** A plan missing from the file keeps its subscribers but is no longer offered. */
 export async function importOperator(
-  { db }: ServerContext,
-  source: string
+  { db, getCurrentTime }: ServerContext,
+  source: string,
+  options: PlanChangeOptions
 ): Promise<Counts> {
   const { plans, ...operator } = parseInput(
     operatorFileSchema,
@@ -82,6 +87,7 @@ export async function importOperator(
         .onConflict(conflict => conflict.column('code').doUpdateSet(row))
         .execute();
     }
+    await recordFeeChanges(trx, options, getCurrentTime());
   });
   return { plans: plans.length };
 }

@@ -5,6 +5,10 @@ import {
   type BulkTransaction,
 } from '../../db/bulkTransaction';
 import { countAffectedRows } from '../../db/countAffectedRows';
+import {
+  recordPlanChanges,
+  type PlanChangeOptions,
+} from '../billing/planHistory';
 import { readCsv } from '../imports/readCsv';
 import type { Counts, Reporter } from '../imports/reporter';
 import { mergeStagedSubscribers } from './mergeStagedSubscribers';
@@ -58,9 +62,10 @@ async function stageSubscribers(
 
 /** Imports one row per tag, in one transaction. */
 export async function importSubscribers(
-  { db, pool }: ServerContext,
+  { db, pool, getCurrentTime }: ServerContext,
   source: string,
-  reporter: Reporter
+  reporter: Reporter,
+  options: PlanChangeOptions
 ): Promise<Counts> {
   await getOperator(db);
   return runBulkTransaction(pool, 'import subscribers', async transaction => {
@@ -71,8 +76,10 @@ export async function importSubscribers(
       skipDeletedUsersQuery
     );
     await rejectSubscriberConflicts(transaction.db, reporter);
+    const counts = await mergeStagedSubscribers(transaction.db);
+    await recordPlanChanges(transaction.db, options, getCurrentTime());
     return {
-      ...(await mergeStagedSubscribers(transaction.db)),
+      ...counts,
       'rows of deleted accounts skipped': skippedCount,
     };
   });

@@ -8,7 +8,7 @@ import type { Database } from '../../db/database';
 
 export const BILLING_LOCK_NAME = 'billing';
 
-const EARLIEST_MONTH = '1900-01';
+export const EARLIEST_MONTH = '1900-01';
 
 /** Excludes billing runs until the commit. Returns false during a run. */
 export async function tryAcquireSharedBillingLock(

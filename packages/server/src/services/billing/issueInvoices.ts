@@ -6,6 +6,7 @@ import { countAffectedRows } from '../../db/countAffectedRows';
 import type { Database } from '../../db/database';
 import type { Reporter } from '../imports/reporter';
 import { buildParisMonthSql } from './billingMonths';
+import { buildPlanTermsSql } from './planHistory';
 
 /** The two differ on the operator's first run only, which takes all older charges. */
 interface BillingPeriod {
@@ -27,26 +28,28 @@ function buildUsageQuery({ firstOpenMonth, month }: BillingPeriod) {
 function buildFeesQuery(month: string) {
   const { start, end } = getParisMonthRange(month);
   return sql`
-    with plan_tags as (
-      select tags.id as tag_id, tags.start_date, fee_kind, fee_cents,
-        least(tags.deactivated_at, subscriptions.deactivated_at,
-          users.deleted_at, 'infinity') as active_until
+    with reactivated_tags as (
+      select tag_id, range_agg(tstzrange(started_at, ended_at)) as inactive_periods
+      from tag_inactive_periods group by tag_id
+    ), active_tags as (
+      select tags.id as tag_id, tags.user_id
       from tags
       join users on users.id = tags.user_id
       join subscriptions on subscriptions.user_id = tags.user_id
-      join plans on plans.code = subscriptions.plan_code
-    ), reactivated_tags as (
-      select tag_id, range_agg(tstzrange(started_at, ended_at)) as inactive_periods
-      from tag_inactive_periods group by tag_id
-    ), fees as (
-      select tag_id, ${month} as month, fee_cents
-      from plan_tags left join reactivated_tags using (tag_id)
-      where fee_kind = 'monthly' and start_date <= ${getLastDate(month)}
-        and active_until > ${start}
+      left join reactivated_tags on reactivated_tags.tag_id = tags.id,
+        least(tags.deactivated_at, subscriptions.deactivated_at,
+          users.deleted_at, 'infinity') as active_until
+      where tags.start_date <= ${getLastDate(month)} and active_until > ${start}
         and (inactive_periods is null or not tstzrange(${start}, ${end})
           <@ (inactive_periods + tstzmultirange(tstzrange(active_until, null))))
+    ), fees as (
+      select tag_id, ${month} as month, fee_cents, plan_name
+      from active_tags, ${buildPlanTermsSql(sql`active_tags.user_id`, month)} terms
+      where fee_kind = 'monthly'
       union all
-      select tag_id, month, fee_cents from plan_tags join due_usage using (tag_id)
+      select tag_id, month, fee_cents, plan_name
+      from due_usage join tags on tags.id = due_usage.tag_id,
+        ${buildPlanTermsSql(sql`tags.user_id`, sql`due_usage.month`)} terms
       where fee_kind = 'month_used'
     )
     insert into due_fees
@@ -60,7 +63,11 @@ function buildInvoicesQuery(month: string) {
   return sql`
     with tag_totals as (
       select tag_id, sum(amount_cents) as total_cents
-      from (table due_usage union all table due_fees) due
+      from (
+        select tag_id, amount_cents from due_usage
+        union all
+        select tag_id, amount_cents from due_fees
+      ) due
       group by tag_id
     ), user_totals as (
       select user_id, sum(total_cents) as total_cents,
@@ -79,23 +86,21 @@ function buildInvoicesQuery(month: string) {
         'customerRef', customer_ref,
         'name', concat_ws(' ', first_name, last_name),
         'address', address,
-        'planName', plans.name ->> 'fr',
         'paymentLast4', payment_last4,
         'tags', user_totals.tags
       )
     from user_totals
     join users on users.id = user_totals.user_id
-    join subscriptions on subscriptions.user_id = users.id
-    join plans on plans.code = subscriptions.plan_code`;
+    join subscriptions on subscriptions.user_id = users.id`;
 }
 
 function buildInvoiceFeesQuery(month: string) {
   return sql`
-    insert into invoice_fees (tag_id, month, invoice_id, amount_cents)
+    insert into invoice_fees (tag_id, month, invoice_id, amount_cents, plan_name)
     select tag_id, month, (
       select id from invoices
       where invoices.user_id = tags.user_id and period_month = ${month}
-    ), amount_cents
+    ), amount_cents, plan_name
     from due_fees join tags on tags.id = due_fees.tag_id
     where amount_cents > 0`;
 }
@@ -109,7 +114,9 @@ export async function issueInvoices(
     create temp table due_usage (
       tag_id uuid, month text collate "C", amount_cents bigint
     ) on commit drop;
-    create temp table due_fees (like due_usage) on commit drop`.execute(db);
+    create temp table due_fees (like due_usage, plan_name text) on commit drop`.execute(
+    db
+  );
 
   const usageCount = await countAffectedRows(db, buildUsageQuery(period));
   reporter.reportProgress(usageCount, 'tag months summed');

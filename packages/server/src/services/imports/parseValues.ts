@@ -1,6 +1,10 @@
 // Parsers for field text as people and spreadsheets write it.
 
-import { VEHICLE_CLASSES, type VehicleClass } from '@voiela/shared';
+import {
+  monthSchema,
+  VEHICLE_CLASSES,
+  type VehicleClass,
+} from '@voiela/shared';
 import type { Schema } from 'yup';
 import type { ValueParser } from './csvRow';
 import { RowError } from './errors';
@@ -98,6 +102,8 @@ export function parseEuroCents(text: string): number {
   const cents = Number(euros) * 100 + Number(fraction.padEnd(2, '0'));
   return match[1] ? 0 - cents : cents;
 }
+
+export const parseMonth = createSchemaParser(monthSchema, 'a month');
 
 export function parseVehicleClass(text: string): VehicleClass {
   const value = parseDecimal(text);

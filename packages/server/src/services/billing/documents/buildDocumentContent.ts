@@ -17,6 +17,7 @@ import type {
   DocumentContent,
   DocumentData,
   DocumentLine,
+  Fee,
   InvoiceData,
   ReportData,
 } from './types';
@@ -33,16 +34,19 @@ function toLine(charge: Charge): DocumentLine {
   };
 }
 
+function toFeeLine({ tagId, month, planName, amountCents }: Fee): DocumentLine {
+  return {
+    tagId,
+    date: formatDate(month),
+    description: `Formule ${planName}, ${formatMonth(month)}`,
+    category: 'Abonnement',
+    amountCents,
+  };
+}
+
 function buildInvoiceContent(invoice: InvoiceData): DocumentContent {
   const { buyer, seller } = invoice;
   const dueDate = formatDate(invoice.dueAt);
-  const feeLines = invoice.fees.map(({ tagId, month, amountCents }) => ({
-    tagId,
-    date: formatDate(month),
-    description: `Formule ${buyer.planName}, ${formatMonth(month)}`,
-    category: 'Abonnement',
-    amountCents,
-  }));
   return {
     title: 'Facture',
     subtitle: `N° ${invoice.number}`,
@@ -53,7 +57,7 @@ function buildInvoiceContent(invoice: InvoiceData): DocumentContent {
     ],
     totalLabel: 'Montant à régler',
     totalCaption: `Au plus tard le ${dueDate} · moyen de paiement se terminant par ${buyer.paymentLast4}`,
-    lines: [...invoice.charges.map(toLine), ...feeLines],
+    lines: [...invoice.charges.map(toLine), ...invoice.fees.map(toFeeLine)],
     notices: [
       VAT_NOTICE,
       'Pas d’escompte pour paiement anticipé. En cas de retard de paiement, des pénalités au taux d’intérêt légal sont exigibles après mise en demeure.',

@@ -46,7 +46,7 @@ export async function loadInvoice(
   const tagIds = invoice.buyer.tags.map(tag => tag.id);
   const fees = await db
     .selectFrom('invoiceFees')
-    .select(['tagId', 'month', 'amountCents'])
+    .select(['tagId', 'month', 'planName', 'amountCents'])
     .where('tagId', 'in', tagIds)
     .where('invoiceId', '=', id)
     .orderBy('month')

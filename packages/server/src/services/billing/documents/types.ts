@@ -1,7 +1,7 @@
 import type { Charge, ReportQuery } from '@voiela/shared';
 import type { BuyerSnapshot, SellerSnapshot } from '../../../db/tables/billing';
 
-type Recipient = Omit<BuyerSnapshot, 'planName' | 'paymentLast4'>;
+type Recipient = Omit<BuyerSnapshot, 'paymentLast4'>;
 
 interface DocumentBase {
   fileName: string;
@@ -12,13 +12,20 @@ interface DocumentBase {
   charges: Charge[];
 }
 
+export interface Fee {
+  tagId: string;
+  month: string;
+  planName: string;
+  amountCents: number;
+}
+
 export interface InvoiceData extends DocumentBase {
   kind: 'invoice';
   number: string;
   buyer: BuyerSnapshot;
   periodMonth: string;
   dueAt: string;
-  fees: { tagId: string; month: string; amountCents: number }[];
+  fees: Fee[];
 }
 
 export interface CreditNoteData extends DocumentBase {
