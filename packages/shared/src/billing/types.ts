@@ -78,7 +78,8 @@ export interface Invoice extends DocumentLink {
 
 export interface CreditNote extends DocumentLink {
   invoiceId: string;
-  chargeId: string;
+  /** Null for a credit of plan fees. */
+  chargeId: string | null;
   issuedAt: string;
   /** Positive: the amount returned to the customer. */
   totalCents: number;

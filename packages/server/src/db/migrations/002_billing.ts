@@ -55,15 +55,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (user_id, period_month)
     );
 
-    create table invoice_fees (
-      tag_id uuid not null references tags,
-      month text collate "C" not null,
-      invoice_id uuid not null references invoices,
-      amount_cents integer not null check (amount_cents >= 0),
-      plan_name text not null,
-      primary key (tag_id, month)
-    );
-
     create table payments (
       invoice_id uuid not null references invoices,
       reference text not null,
@@ -76,15 +67,26 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       sequence_number integer not null unique,
       invoice_id uuid not null references invoices,
-      charge_id text collate "C" not null,
-      charge_kind text collate "C" not null,
+      -- Null for a credit of plan fees.
+      charge_id text collate "C",
+      charge_kind text collate "C",
       issued_at date not null,
       total_cents integer not null check (total_cents > 0),
       reason text,
       seller jsonb not null,
       unique (charge_id, charge_kind),
-      foreign key (charge_id, charge_kind) references charges
+      foreign key (charge_id, charge_kind) references charges match full
     );
     create index on credit_notes (invoice_id);
+
+    create table invoice_fees (
+      tag_id uuid not null references tags,
+      month text collate "C" not null,
+      invoice_id uuid not null references invoices,
+      amount_cents integer not null check (amount_cents >= 0),
+      plan_name text not null,
+      credit_note_id uuid references credit_notes,
+      primary key (tag_id, month)
+    );
   `.execute(db);
 }

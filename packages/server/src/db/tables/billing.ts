@@ -57,6 +57,7 @@ export interface BillingTables {
     invoiceId: string;
     amountCents: number;
     planName: string;
+    creditNoteId: string | null;
   };
   payments: {
     invoiceId: string;
@@ -68,8 +69,8 @@ export interface BillingTables {
     id: Generated<string>;
     sequenceNumber: number;
     invoiceId: string;
-    chargeId: string;
-    chargeKind: ChargeKind;
+    chargeId: string | null;
+    chargeKind: ChargeKind | null;
     issuedAt: string;
     totalCents: number;
     reason: string | null;

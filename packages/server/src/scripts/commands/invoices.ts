@@ -1,15 +1,19 @@
 import type { Invoice } from '@voiela/shared';
+import { creditFees } from '../../services/billing/creditFees';
 import {
   forEachInvoice,
   loadDocumentByNumber,
 } from '../../services/billing/invoiceRegister';
 import {
   parseDocumentNumber,
+  parseInvoiceNumber,
   type DocumentNumber,
 } from '../../services/billing/parseDocumentNumber';
 import {
   parseIdentifier,
   parseMonth,
+  parseTagNumber,
+  parseText,
 } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
 import { saveOutputFile } from '../saveOutputFile';
@@ -32,10 +36,15 @@ interface ListOptions {
   outstanding?: boolean;
 }
 
+interface CreditFeesOptions {
+  tag?: string;
+  reason?: string;
+}
+
 export function registerInvoiceCommands(cli: Cli): void {
   const group = cli.program
     .command('invoice')
-    .description('List issued invoices, or save one as a PDF');
+    .description('List issued invoices, save one as a PDF, or credit its fees');
 
   group
     .command('list')
@@ -64,6 +73,22 @@ export function registerInvoiceCommands(cli: Cli): void {
         );
         return { invoices: invoiceCount };
       })
+    );
+
+  group
+    .command('credit-fees')
+    .description("Issue a credit note for an invoice's plan fees")
+    .argument('<invoice>', 'its number', toArgumentParser(parseInvoiceNumber))
+    .option('--tag <number>', 'only this tag', toArgumentParser(parseTagNumber))
+    .option(
+      '--reason <text>',
+      'printed on the credit note',
+      toArgumentParser(parseText)
+    )
+    .action((sequenceNumber: number, { tag, reason }: CreditFeesOptions) =>
+      cli.runMutation(context =>
+        creditFees(context, sequenceNumber, { tagNumber: tag, reason })
+      )
     );
 
   group

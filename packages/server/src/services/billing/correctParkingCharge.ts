@@ -53,8 +53,11 @@ export async function correctParkingCharge(
   if (!charge.invoice) {
     await updatePendingCharge(trx, stay);
   } else if (stay.amountCents < charge.amountCents) {
-    await issueCreditNote(trx, charge, {
+    await issueCreditNote(trx, {
       invoiceId: charge.invoice.id,
+      chargeId: charge.id,
+      chargeKind: charge.kind,
+      totalCents: charge.amountCents,
       issuedAt: toParisDate(now),
       reason: CREDIT_NOTE_REASON,
     });

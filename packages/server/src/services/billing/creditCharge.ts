@@ -50,8 +50,11 @@ export function creditCharge(
       throw new InputError(`Charge "${chargeId}" has an amount of 0.`);
     }
 
-    const { number } = await issueCreditNote(trx, charge, {
+    const { number } = await issueCreditNote(trx, {
       invoiceId: charge.invoice.id,
+      chargeId: charge.id,
+      chargeKind: charge.kind,
+      totalCents: charge.amountCents,
       issuedAt: toParisDate(getCurrentTime()),
       reason,
     });

@@ -1,6 +1,6 @@
 import {
   buildCreditNoteLink,
-  type Charge,
+  type ChargeKind,
   type DocumentLink,
 } from '@voiela/shared';
 import { sql } from 'kysely';
@@ -10,6 +10,9 @@ import { getSellerSnapshot } from './sellerSnapshot';
 
 interface CreditNoteFields {
   invoiceId: string;
+  chargeId?: string;
+  chargeKind?: ChargeKind;
+  totalCents: number;
   issuedAt: string;
   reason: string | undefined;
 }
@@ -19,10 +22,9 @@ export function lockCreditNotes(trx: Database): Promise<void> {
   return acquireLock(trx, 'credit notes');
 }
 
-/** Refunds all of `charge`, which the caller has read under lockCreditNotes. */
+/** The caller has read what it credits under lockCreditNotes. */
 export async function issueCreditNote(
   trx: Database,
-  charge: Charge,
   fields: CreditNoteFields
 ): Promise<DocumentLink> {
   const { id, sequenceNumber } = await trx
@@ -30,16 +32,13 @@ export async function issueCreditNote(
     .values({
       ...fields,
       sequenceNumber: sql`(select coalesce(max(sequence_number), 0) + 1 from credit_notes)`,
-      chargeId: charge.id,
-      chargeKind: charge.kind,
-      totalCents: charge.amountCents,
       seller: await getSellerSnapshot(trx),
     })
     .returning(['id', 'sequenceNumber'])
     .executeTakeFirstOrThrow();
   await trx
     .updateTable('invoices')
-    .set({ creditedCents: sql`credited_cents + ${charge.amountCents}` })
+    .set({ creditedCents: sql`credited_cents + ${fields.totalCents}` })
     .where('id', '=', fields.invoiceId)
     .execute();
   return buildCreditNoteLink(id, sequenceNumber);

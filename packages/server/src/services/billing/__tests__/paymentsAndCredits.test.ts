@@ -124,3 +124,28 @@ describe('credits', () => {
     expect((await server.runOps('credit', 'unknown')).exitCode).toBe(1);
   });
 });
+
+describe('credits of fees', () => {
+  const creditFees = (...options: string[]) =>
+    server.runOps('invoice', 'credit-fees', 'FA-0000001', ...options);
+
+  test("lower the invoice's balance once", async () => {
+    await creditFees();
+    expect((await creditFees()).exitCode).toBe(0);
+    expect(await account.getJson('/invoices')).toMatchObject({
+      items: [{ balanceCents: 1000 }],
+      creditNotes: [{ totalCents: 200, chargeId: null }],
+    });
+  });
+
+  test('print the fee on the credit note', async () => {
+    await creditFees('--tag', account.tags[0].number);
+    const { creditNotes } = await account.getJson('/invoices');
+    const [page] = await account.readPdfPages(creditNotes[0].pdfUrl);
+    expect(page).toContain('Formule Souple, mars 2025');
+  });
+
+  test("refuse another customer's tag", async () => {
+    expect((await creditFees('--tag', '404')).exitCode).toBe(1);
+  });
+});

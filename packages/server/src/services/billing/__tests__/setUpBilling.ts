@@ -14,7 +14,7 @@ export async function setUpBilling(
   tagCount = 1
 ) {
   await server.context.pool.query(`
-    delete from credit_notes; delete from payments; delete from invoice_fees;
+    delete from invoice_fees; delete from credit_notes; delete from payments;
     delete from invoices; delete from billing_runs; delete from charges;
     delete from tags`);
   server.setTime('2025-08-05T10:00:00Z');

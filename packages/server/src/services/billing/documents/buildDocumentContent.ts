@@ -77,7 +77,10 @@ function buildCreditNoteContent(creditNote: CreditNoteData): DocumentContent {
     ],
     totalLabel: 'Montant en votre faveur',
     totalCaption: `Avoir sur la facture ${invoiceNumber} du ${formatDate(invoiceIssuedAt)}`,
-    lines: creditNote.charges.map(toLine),
+    lines: [
+      ...creditNote.charges.map(toLine),
+      ...creditNote.fees.map(toFeeLine),
+    ],
     notices: [
       ...(reason ? [`Motif\u00a0: ${reason}`] : []),
       'Ce montant est déduit du solde de la facture d’origine. Si elle est déjà réglée, il vous est dû.',

@@ -13,6 +13,7 @@ import {
 } from '@voiela/shared';
 import type { ServerContext } from '../../../context';
 import type { Database } from '../../../db/database';
+import type { BuyerSnapshot } from '../../../db/tables/billing';
 import { getTag, listTags } from '../../accounts/tags';
 import { getUser } from '../../accounts/users';
 import { getCharge, selectCharges, toCharge } from '../charges';
@@ -21,6 +22,15 @@ import { getSellerSnapshot } from '../sellerSnapshot';
 import type { CreditNoteData, InvoiceData, ReportData } from './types';
 
 const MAX_REPORT_LINES = 20_000;
+
+function selectFees(db: Database, buyer: BuyerSnapshot) {
+  const tagIds = buyer.tags.map(tag => tag.id);
+  return db
+    .selectFrom('invoiceFees')
+    .select(['tagId', 'month', 'planName', 'amountCents'])
+    .where('tagId', 'in', tagIds)
+    .orderBy('month');
+}
 
 export async function loadInvoice(
   db: Database,
@@ -43,13 +53,8 @@ export async function loadInvoice(
     .orderBy('charges.occurredAt')
     .orderBy('charges.id')
     .execute();
-  const tagIds = invoice.buyer.tags.map(tag => tag.id);
-  const fees = await db
-    .selectFrom('invoiceFees')
-    .select(['tagId', 'month', 'planName', 'amountCents'])
-    .where('tagId', 'in', tagIds)
+  const fees = await selectFees(db, invoice.buyer)
     .where('invoiceId', '=', id)
-    .orderBy('month')
     .execute();
 
   if (sumAmountCents([...rows, ...fees]) !== totalCents) {
@@ -98,7 +103,10 @@ export async function loadCreditNote(
     reason: row.reason,
     invoiceNumber: buildInvoiceLink(row.invoiceId, row.invoiceNumber).number,
     invoiceIssuedAt: row.invoiceIssuedAt,
-    charges: [await getCharge(db, userId, row.chargeId)],
+    charges: row.chargeId ? [await getCharge(db, userId, row.chargeId)] : [],
+    fees: await selectFees(db, row.buyer)
+      .where('creditNoteId', '=', id)
+      .execute(),
   };
 }
 

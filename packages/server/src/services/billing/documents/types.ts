@@ -34,6 +34,7 @@ export interface CreditNoteData extends DocumentBase {
   invoiceNumber: string;
   invoiceIssuedAt: string;
   reason: string | null;
+  fees: Fee[];
 }
 
 export interface ReportData extends DocumentBase {
