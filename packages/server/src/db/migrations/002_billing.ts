@@ -59,7 +59,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       invoice_id uuid not null references invoices,
       reference text not null,
       paid_at date not null,
-      amount_cents bigint not null check (amount_cents > 0),
+      -- Negative for a rejected debit or a refund.
+      amount_cents bigint not null check (amount_cents <> 0),
       primary key (invoice_id, reference)
     );
 

@@ -31,7 +31,7 @@ function registerPaymentCommands(cli: Cli): void {
     .argument('<invoice>', 'its number', toArgumentParser(parseInvoiceNumber))
     .option(
       '--amount <euros>',
-      'default: the balance; needs --date or --reference',
+      'negative for a rejected debit or a refund; needs --date or --reference (default: the balance)',
       toArgumentParser(parseEuroCents)
     )
     .option('--date <date>', 'default: today', toArgumentParser(parseDate))

@@ -18,16 +18,22 @@ const UNKNOWN_INVOICE_QUERY = sql`
   select line, 'invoice_number is unknown' from staged_payments
   where invoice_id is null`;
 
+const EARLY_PAYMENT_QUERY = sql`
+  select line, format('the date is before the invoice''s issue date, %s', issued_at)
+  from staged_payments where paid_at < issued_at`;
+
 const CHANGED_PAYMENT_QUERY = sql`
-  select line, format('reference "%s" is already recorded with another amount', reference)
+  select line,
+    format('reference "%s" is already recorded with another amount or date', reference)
   from (
-    select line, reference, staged.amount_cents, coalesce(
-      stored.amount_cents,
-      first_value(staged.amount_cents)
-        over (partition by invoice_id, reference order by line)
-    ) as first_amount_cents
+    select staged.*,
+      coalesce(stored.amount_cents, first_value(staged.amount_cents) over same_reference)
+        as first_amount_cents,
+      coalesce(stored.paid_at, first_value(staged.paid_at) over same_reference)
+        as first_paid_at
     from staged_payments staged left join payments stored using (invoice_id, reference)
-  ) compared where amount_cents <> first_amount_cents`;
+    window same_reference as (partition by invoice_id, reference order by line)
+  ) compared where (amount_cents, paid_at) <> (first_amount_cents, first_paid_at)`;
 
 const DELETE_REPEATS_QUERY = sql`
   delete from staged_payments staged using payments stored
@@ -36,18 +42,39 @@ const DELETE_REPEATS_QUERY = sql`
   where (earlier.invoice_id, earlier.reference) = (staged.invoice_id, staged.reference)
     and earlier.line < staged.line`;
 
-// The limit ignores credit notes, since a debit may have been sent before one.
-// Single rows come first, so that an invalid row cannot displace a valid later one.
-const OVERPAYMENT_QUERIES = [
-  sql`amount_cents`,
-  sql`sum(amount_cents) over (partition by invoice_id order by line)`,
-].map(
-  addedCents => sql`
-    select line, 'the amount takes the payments above the invoice''s total'
-    from (select line, invoice_id, ${addedCents} as added_cents from staged_payments) staged
-    join invoices on invoices.id = staged.invoice_id
-    where paid_cents + added_cents > total_cents`
-);
+// An invoice's payments stay from 0 to its total. The limit ignores credit notes,
+// since a debit may have been sent before one.
+const OUT_OF_RANGE_REASON = sql`case when amount_cents > 0
+  then 'the amount takes the payments above the invoice''s total'
+  else 'the amount returns more than was paid' end`;
+
+// Rows that fit in no order go first, so that they cannot displace a valid later row.
+const OVERSIZED_PAYMENT_QUERY = sql`
+  select line, ${OUT_OF_RANGE_REASON}
+  from (
+    select line, invoice_id, amount_cents,
+      sum(least(amount_cents, 0)) over same_invoice as negative_cents,
+      sum(greatest(amount_cents, 0)) over same_invoice as positive_cents
+    from staged_payments window same_invoice as (partition by invoice_id)
+  ) staged
+  join invoices on invoices.id = staged.invoice_id
+  where paid_cents + negative_cents + amount_cents > total_cents
+    or paid_cents + positive_cents + amount_cents < 0`;
+
+// Later sums include the first row that is out of range, so their rows go too.
+const RUNNING_TOTAL_QUERY = sql`
+  with running as (
+    select line, invoice_id, amount_cents, paid_cents
+      + sum(amount_cents) over (partition by invoice_id order by line)
+      between 0 and total_cents as is_in_range
+    from staged_payments join invoices on invoices.id = invoice_id
+  ), first_failures as (
+    select invoice_id, min(line) as failed_line
+    from running where not is_in_range group by invoice_id
+  )
+  select line, case when line = failed_line then ${OUT_OF_RANGE_REASON}
+    else format('it follows the rejected line %s of its invoice', failed_line) end
+  from running join first_failures using (invoice_id) where line >= failed_line`;
 
 /** A payment is identified by its invoice and reference, and is recorded once. */
 export async function mergePayments(
@@ -63,15 +90,20 @@ export async function mergePayments(
   await copyRows('payment_rows', rows);
   await sql`
     create temp table staged_payments on commit drop as
-      select payment_rows.*, invoices.id as invoice_id
-      from payment_rows left join invoices using (sequence_number);
+      select payment_rows.*, invoices.id as invoice_id, issued_at
+      from payment_rows left join invoices using (sequence_number)
+      left join billing_runs on billing_runs.month = period_month;
     analyze staged_payments`.execute(db);
 
-  for (const query of [UNKNOWN_INVOICE_QUERY, CHANGED_PAYMENT_QUERY]) {
+  for (const query of [
+    UNKNOWN_INVOICE_QUERY,
+    EARLY_PAYMENT_QUERY,
+    CHANGED_PAYMENT_QUERY,
+  ]) {
     await rejectStagedRows(db, 'staged_payments', query, reporter);
   }
   await DELETE_REPEATS_QUERY.execute(db);
-  for (const query of OVERPAYMENT_QUERIES) {
+  for (const query of [OVERSIZED_PAYMENT_QUERY, RUNNING_TOTAL_QUERY]) {
     await rejectStagedRows(db, 'staged_payments', query, reporter);
   }
 

@@ -30,7 +30,7 @@ function buildPaymentRow(
   { sequenceNumber, paidAt, amountCents, reference }: Payment,
   today: string
 ): PaymentRow {
-  if (amountCents <= 0) throw new RowError('the amount is not above 0');
+  if (amountCents === 0) throw new RowError('the amount is 0');
   if (paidAt > today) throw new RowError(`the date ${paidAt} is in the future`);
   const key = reference || `${paidAt}/${amountCents}`;
   return [line, sequenceNumber, key, paidAt, amountCents];

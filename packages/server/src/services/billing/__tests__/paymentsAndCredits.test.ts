@@ -40,11 +40,57 @@ describe('payments', () => {
     ['a malformed number', ['12']],
     ['an amount without a date or reference', ['FA-1', '--amount', '1']],
     ['more than the total', ['FA-1', '--amount', '12.01', '--reference', 'A']],
-    ['a negative amount', ['FA-1', '--amount', '-1', '--reference', 'A']],
+    ['a date before the invoice', ['FA-1', '--date', '2025-08-04']],
+    [
+      'a refund of more than was paid',
+      ['FA-1', '--amount', '-1', '--reference', 'A'],
+    ],
     ['a future date', ['FA-1', '--date', '2025-08-06']],
   ])('"pay" refuses %s', async (_name, args) => {
     expect((await server.runOps('pay', ...args)).exitCode).toBe(1);
     expect((await getInvoice()).balanceCents).toBe(1200);
+  });
+
+  test('a rejected debit makes the invoice due again', async () => {
+    await importPayments('FA-0000001;05/08/2025;12,00;A');
+    await importPayments('FA-0000001;05/08/2025;-12,00;REJECT-A');
+    expect(await getInvoice()).toMatchObject({
+      status: 'due',
+      balanceCents: 1200,
+    });
+  });
+
+  test('one file can hold a rejected debit and its replacement', async () => {
+    await importPayments('FA-0000001;05/08/2025;12,00;A');
+    const { exitCode } = await importPayments(
+      'FA-0000001;05/08/2025;-12,00;REJECT-A',
+      'FA-0000001;05/08/2025;12,00;B'
+    );
+    expect(exitCode).toBe(0);
+    expect((await getInvoice()).status).toBe('paid');
+  });
+
+  test('the reversals that follow a rejected row are not recorded', async () => {
+    const amounts = ['10', '10', '-10', '-10'];
+    const { output } = await importPayments(
+      ...amounts.map((amount, index) => `FA-1;05/08/2025;${amount};R${index}`)
+    );
+    expect(output).toContain('line 4: it follows the rejected line 3');
+    expect((await getInvoice()).balanceCents).toBe(200);
+  });
+
+  test('a refund clears the negative balance of a credit', async () => {
+    await server.runOps('pay', 'FA-0000001');
+    await server.runOps('credit', passageId);
+    await server.runOps('pay', 'FA-1', '--amount', '-10', '--reference', 'R');
+    expect((await getInvoice()).balanceCents).toBe(0);
+  });
+
+  test('a known reference with another date is rejected', async () => {
+    await importPayments('FA-0000001;05/08/2025;5,00;A');
+    server.setTime('2025-08-06T10:00:00Z');
+    const { output } = await importPayments('FA-0000001;06/08/2025;5,00;A');
+    expect(output).toContain('with another amount or date');
   });
 
   test('a repeated row is recorded once', async () => {
