@@ -153,3 +153,43 @@ test("a found tag's late passages are held only if dated during the loss", async
   }
   expect(statuses).toEqual(['pending', 'held', 'pending']);
 });
+
+test.each(['subscription close', 'tag return'])(
+  '%s --last-day ends the monthly fee with that day',
+  async command => {
+    const account = await setUpBilling(server, { plan_code: 'fixed' });
+    const target =
+      command === 'tag return' ? account.tags[0].number : account.customerRef;
+    await runCommand(`${command} ${target} --last-day 31/03/2025`);
+    await account.billMonths('2025-03', '2025-04');
+    expect(await account.getInvoiceTotals()).toEqual({ '2025-03': 150 });
+  }
+);
+
+test('a loss reported after a block holds the passages already imported', async () => {
+  const account = await setUpBilling(server);
+  const [{ number }] = account.tags;
+  await runCommandAt('2025-03-05', `tag block ${number}`);
+  const id = await account.addPassage({ occurred_at: '2025-03-10T08:00:00Z' });
+  await runCommand(`tag block ${number} --lost`);
+  expect((await account.getJson(`/charges/${id}`)).billingStatus).toBe('held');
+});
+
+test('a tag number may be typed in groups, as the app shows it', async () => {
+  const { tags } = await server.createSubscriber();
+  const { output } = await server.runOps(
+    'tag',
+    'block',
+    tags[0].number.replace(/^\d{4}/, '$& ')
+  );
+  expect(output).toContain('tags changed: 1');
+});
+
+test('user reset ends the sessions and deletes the password', async () => {
+  const { api, email } = await server.createSubscriber();
+  await runCommand(`user reset ${email}`);
+  const login = await server.api
+    .post('/auth/login')
+    .send({ email, password: PASSWORD });
+  expect([(await api.get('/me')).status, login.status]).toEqual([401, 401]);
+});

@@ -1,12 +1,16 @@
 import { Option } from 'commander';
 import { migrateDatabase } from '../../db/migrate';
 import { importOperator } from '../../services/accounts/importOperator';
-import { importSubscribers } from '../../services/accounts/importSubscribers';
+import {
+  importSubscribers,
+  type SubscriberImportOptions,
+} from '../../services/accounts/importSubscribers';
 import { SUBSCRIBER_COLUMNS } from '../../services/accounts/parseSubscriberRow';
 import { getUserByEmail } from '../../services/accounts/users';
 import { inviteSubscribers } from '../../services/auth/inviteSubscribers';
 import { clearLoginAttempts } from '../../services/auth/loginLock';
 import { createPasswordLink } from '../../services/auth/passwordLinks';
+import { resetCredentials } from '../../services/auth/revokeCredentials';
 import type { PlanChangeOptions } from '../../services/billing/planHistory';
 import { parseMonth } from '../../services/imports/parseValues';
 import type { Cli } from '../cli';
@@ -43,7 +47,11 @@ export function registerAccountsCommands(cli: Cli): void {
     .description('Load subscribers from a CSV file with one row per tag')
     .addHelpText('after', `\nColumns: ${SUBSCRIBER_COLUMNS.join(', ')}`)
     .addOption(FROM_MONTH_OPTION)
-    .action((file: string, options: PlanChangeOptions) =>
+    .option(
+      '--overwrite-edits',
+      'also replace what these subscribers changed in the app'
+    )
+    .action((file: string, options: SubscriberImportOptions) =>
       cli.runMutation((context, reporter) =>
         importSubscribers(context, file, reporter, options)
       )
@@ -71,6 +79,18 @@ export function registerAccountsCommands(cli: Cli): void {
         const user = await getUserByEmail(context.db, email);
         cli.printLine(await createPasswordLink(context, user, 'invitation'));
         return { 'links created': 1 };
+      })
+    );
+
+  cli
+    .getGroup('user')
+    .command('reset <email>')
+    .description('Delete the password, and end every session and link')
+    .action((email: string) =>
+      cli.runMutation(async ({ db }) => {
+        const user = await getUserByEmail(db, email);
+        await resetCredentials(db, user.id);
+        return { 'users reset': 1 };
       })
     );
 

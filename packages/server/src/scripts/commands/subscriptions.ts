@@ -1,5 +1,6 @@
 import { setSubscriptionStatus } from '../../services/accounts/subscriptionStatus';
 import type { Cli } from '../cli';
+import { LAST_DAY_OPTION, type LastDayOptions } from '../lastDayOption';
 
 const SUBCOMMANDS = [
   {
@@ -25,16 +26,17 @@ export function registerSubscriptionCommands(cli: Cli): void {
     .description('Suspend, resume or close a subscription');
 
   for (const { name, status, description } of SUBCOMMANDS) {
-    group
+    const command = group
       .command(name)
       .argument('<customer>', 'customer reference or email')
       .description(description)
-      .action((customer: string) =>
+      .action((customer: string, { lastDay }: LastDayOptions) =>
         cli.runMutation(async context => ({
           'subscriptions changed': Number(
-            await setSubscriptionStatus(context, customer, status)
+            await setSubscriptionStatus(context, customer, status, lastDay)
           ),
         }))
       );
+    if (status !== 'active') command.addOption(LAST_DAY_OPTION);
   }
 }

@@ -1,10 +1,18 @@
+import { Argument } from 'commander';
 import {
   listTagsAwaitingBlock,
   setTagStatus,
   type TagStatusChange,
 } from '../../services/accounts/tagStatus';
+import { parseTagNumber } from '../../services/imports/parseValues';
 import { formatParisDateTime } from '../../services/support/formatParisDateTime';
 import type { Cli } from '../cli';
+import { LAST_DAY_OPTION, type LastDayOptions } from '../lastDayOption';
+import { toArgumentParser } from '../toArgumentParser';
+
+const NUMBER_ARGUMENT = new Argument('<number>').argParser(
+  toArgumentParser(parseTagNumber)
+);
 
 export function registerTagCommands(cli: Cli): void {
   const group = cli.program
@@ -32,7 +40,8 @@ export function registerTagCommands(cli: Cli): void {
     );
 
   group
-    .command('block <number>')
+    .command('block')
+    .addArgument(NUMBER_ARGUMENT)
     .description('Confirm that a tag is blocked on the toll network')
     .option('--lost', 'for a loss reported by phone: hold its later passages')
     .action((tagNumber: string, { lost }: { lost?: boolean }) =>
@@ -40,14 +49,17 @@ export function registerTagCommands(cli: Cli): void {
     );
 
   group
-    .command('return <number>')
+    .command('return')
+    .addArgument(NUMBER_ARGUMENT)
     .description('Mark a tag as returned by its holder')
-    .action((tagNumber: string) =>
-      changeStatus(tagNumber, { status: 'returned' })
+    .addOption(LAST_DAY_OPTION)
+    .action((tagNumber: string, { lastDay }: LastDayOptions) =>
+      changeStatus(tagNumber, { status: 'returned', lastDay })
     );
 
   group
-    .command('reactivate <number>')
+    .command('reactivate')
+    .addArgument(NUMBER_ARGUMENT)
     .description('Make a found tag active again. Held passages stay held.')
     .action((tagNumber: string) =>
       changeStatus(tagNumber, { status: 'active' })

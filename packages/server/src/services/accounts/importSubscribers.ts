@@ -20,6 +20,17 @@ const skipDeletedUsersQuery = sql`
   delete from staged_subscribers staged using users
   where users.customer_ref = staged.customer_ref and users.deleted_at is not null`;
 
+const clearEditFlagsQuery = sql`
+  update users set edited_fields = '{}' from staged_subscribers staged
+  where users.customer_ref = staged.customer_ref and edited_fields <> '{}';
+  update tags set is_plate_edited = false from staged_subscribers staged
+  where tags.number = staged.tag_number and is_plate_edited`;
+
+export interface SubscriberImportOptions extends PlanChangeOptions {
+  /** Also replaces the values that subscribers changed in the app. */
+  overwriteEdits?: boolean;
+}
+
 async function stageSubscribers(
   { db, copyRows }: BulkTransaction,
   source: string,
@@ -65,7 +76,7 @@ export async function importSubscribers(
   { db, pool, getCurrentTime }: ServerContext,
   source: string,
   reporter: Reporter,
-  options: PlanChangeOptions
+  options: SubscriberImportOptions
 ): Promise<Counts> {
   await getOperator(db);
   return runBulkTransaction(pool, 'import subscribers', async transaction => {
@@ -75,6 +86,8 @@ export async function importSubscribers(
       transaction.db,
       skipDeletedUsersQuery
     );
+    if (options.overwriteEdits)
+      await clearEditFlagsQuery.execute(transaction.db);
     await rejectSubscriberConflicts(transaction.db, reporter);
     const counts = await mergeStagedSubscribers(transaction.db);
     await recordPlanChanges(transaction.db, options, getCurrentTime());

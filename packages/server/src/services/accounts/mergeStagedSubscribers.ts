@@ -26,6 +26,17 @@ const isUserChanged = sql`(
     <> (users.email, users.first_name, users.last_name, users.phone, users.address)
 )`;
 
+// The old address may have been a stranger's, so its sessions end, and the new
+// one can be invited. Runs before the upsert, while the two still differ.
+const resetChangedEmailsQuery = sql`
+  with changed_users as (
+    update users set invited_at = null from staged_subscribers staged
+    where staged.customer_ref = users.customer_ref and staged.email <> users.email
+      and 'email' <> all (edited_fields)
+    returning users.id
+  )
+  delete from auth_sessions where user_id in (table changed_users)`;
+
 const upsertUsersQuery = sql`
   insert into users (customer_ref, email, first_name, last_name, phone, address)
   select excluded.* from (
@@ -81,6 +92,7 @@ const upsertTagsQuery = sql`
   where ${isTagChanged}`;
 
 export async function mergeStagedSubscribers(db: Database): Promise<Counts> {
+  await resetChangedEmailsQuery.execute(db);
   const counts = {
     'customers written': await countAffectedRows(db, upsertUsersQuery),
     'subscriptions written': await countAffectedRows(

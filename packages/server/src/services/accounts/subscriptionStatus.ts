@@ -5,18 +5,22 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { InputError } from '../imports/errors';
+import { resolveDeactivationTime } from './resolveDeactivationTime';
 import { listTags } from './tags';
 
-/** Closing a suspended subscription keeps the time of its suspension. */
+/** Closing a suspended subscription keeps the earlier of the two times. */
 export async function deactivateSubscription(
   db: Database,
   userId: string,
   status: 'suspended' | 'closed',
-  now: Date
+  deactivatedAt: Date
 ): Promise<void> {
   await db
     .updateTable('subscriptions')
-    .set({ status, deactivatedAt: sql`coalesce(deactivated_at, ${now})` })
+    .set({
+      status,
+      deactivatedAt: sql`least(deactivated_at, ${deactivatedAt})`,
+    })
     .where('userId', '=', userId)
     .execute();
 }
@@ -44,7 +48,8 @@ async function resumeSubscription(
 export function setSubscriptionStatus(
   { db, getCurrentTime }: ServerContext,
   customer: string,
-  status: SubscriptionStatus
+  status: SubscriptionStatus,
+  lastDay?: string
 ): Promise<boolean> {
   return db.transaction().execute(async trx => {
     const { userId, ...stored } = await trx
@@ -52,7 +57,10 @@ export function setSubscriptionStatus(
       .innerJoin('subscriptions', 'subscriptions.userId', 'users.id')
       .select(['userId', 'status', 'deactivatedAt', 'deletedAt'])
       .where(eb =>
-        eb.or({ customerRef: customer, email: customer.toLowerCase() })
+        eb.or({
+          customerRef: customer.toUpperCase(),
+          email: customer.toLowerCase(),
+        })
       )
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(
@@ -72,7 +80,8 @@ export function setSubscriptionStatus(
       const startedAt = stored.deactivatedAt ?? now;
       await resumeSubscription(trx, userId, { startedAt, endedAt: now });
     } else {
-      await deactivateSubscription(trx, userId, status, now);
+      const deactivatedAt = resolveDeactivationTime(lastDay, now);
+      await deactivateSubscription(trx, userId, status, deactivatedAt);
     }
     return true;
   });

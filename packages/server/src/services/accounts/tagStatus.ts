@@ -3,12 +3,16 @@
 import type { TagStatus } from '@voiela/shared';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { lockOpenMonths } from '../billing/billingMonths';
+import { holdPassagesOfLostTags } from '../billing/heldPassages';
 import { InputError } from '../imports/errors';
+import { resolveDeactivationTime } from './resolveDeactivationTime';
 
 export interface TagStatusChange {
   status: Exclude<TagStatus, 'blocked_pending'>;
   /** Holds the tag's later passages, as a declaration in the app does. */
   isLost?: boolean;
+  lastDay?: string;
 }
 
 export function listTagsAwaitingBlock(db: Database) {
@@ -63,9 +67,11 @@ async function reactivateTag(
 export function setTagStatus(
   { db, getCurrentTime }: ServerContext,
   tagNumber: string,
-  { status, isLost = false }: TagStatusChange
+  { status, isLost = false, lastDay }: TagStatusChange
 ): Promise<boolean> {
   return db.transaction().execute(async trx => {
+    // Before the row locks, which must not be held while a billing run is awaited.
+    const firstOpenMonth = isLost ? await lockOpenMonths(trx) : null;
     const tag = await lockTag(trx, tagNumber);
     const isNewLoss = isLost && tag.lostAt === null;
     if (tag.status === status && !isNewLoss) return false;
@@ -76,7 +82,8 @@ export function setTagStatus(
     if (status === 'active') {
       await reactivateTag(trx, tag, getCurrentTime());
     } else {
-      const deactivatedAt = tag.deactivatedAt ?? getCurrentTime();
+      const deactivatedAt =
+        tag.deactivatedAt ?? resolveDeactivationTime(lastDay, getCurrentTime());
       const lostAt = isNewLoss ? deactivatedAt : tag.lostAt;
       await trx
         .updateTable('tags')
@@ -84,6 +91,7 @@ export function setTagStatus(
         .where('id', '=', tag.id)
         .execute();
     }
+    if (firstOpenMonth) await holdPassagesOfLostTags(trx, firstOpenMonth);
     return true;
   });
 }

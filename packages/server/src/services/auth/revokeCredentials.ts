@@ -18,3 +18,15 @@ export async function revokeCredentials(
     .where('id', 'is distinct from', keptSessionId)
     .execute();
 }
+
+/** Also deletes the password, so that only a new link or invitation gives access. */
+export function resetCredentials(db: Database, userId: string): Promise<void> {
+  return db.transaction().execute(async trx => {
+    await trx
+      .updateTable('users')
+      .set({ passwordHash: null, invitedAt: null })
+      .where('id', '=', userId)
+      .execute();
+    await revokeCredentials(trx, userId);
+  });
+}

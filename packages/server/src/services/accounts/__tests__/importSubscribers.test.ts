@@ -97,6 +97,36 @@ test('overwrites only the fields that the subscriber has not edited', async () =
   });
 });
 
+test('--overwrite-edits replaces what the subscriber has edited', async () => {
+  const { row, api, tags } = await server.createSubscriber();
+  const { body: profile } = await api.get('/me');
+  await api
+    .put('/me')
+    .send({ ...profile, lastName: 'Durand' })
+    .expect(200);
+  await api
+    .patch(`/tags/${tags[0].id}`)
+    .send({ plate: 'ZZ-999-ZZ' })
+    .expect(200);
+  await server.runImport('subscribers', formatCsv([row]), '--overwrite-edits');
+  expect((await api.get('/me')).body.lastName).toBe(row.last_name);
+  expect((await api.get('/tags')).body.items[0].plate).toBe(row.plate);
+});
+
+test('a changed email ends the sessions of the old one', async () => {
+  const { row, api } = await server.createSubscriber();
+  await importRows({ ...row, email: `corrected.${row.email}` });
+  expect((await api.get('/me')).status).toBe(401);
+});
+
+test('a changed email can be invited again', async () => {
+  const { row } = await server.createSubscriber();
+  await db.updateTable('users').set({ invitedAt: new Date() }).execute();
+  const email = `corrected.${row.email}`;
+  await importRows({ ...row, email });
+  expect(await findUserByEmail(db, email)).toMatchObject({ invitedAt: null });
+});
+
 test('an audit row records the customer reference instead of the email', async () => {
   const { email, customerRef } = await server.createSubscriber();
   await server.runOps('user', 'unlock', email);
