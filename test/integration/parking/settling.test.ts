@@ -87,6 +87,45 @@ test('a late record of a denied, replaced entry costs nothing', async () => {
   expect(await driver.listCharges()).toEqual([]);
 });
 
+describe('an opened barrier with no recorded entry', () => {
+  let id;
+  let stay;
+
+  beforeEach(async () => {
+    ({ id } = await driver.pressEnter());
+    stay = gateway.stays.get(id);
+    gateway.stays.delete(id);
+  });
+
+  test('stays active while the record may be late', async () => {
+    await settleAfter(14 * MINUTE_MS);
+    expect((await driver.getSession(id)).state).toBe('active');
+  });
+
+  test('becomes a failed entry after 15 minutes', async () => {
+    await settleAfter(15 * MINUTE_MS);
+    expect(await driver.getSession(id)).toMatchObject({
+      failedStep: 'entry',
+      failureReason: 'not_entered',
+    });
+  });
+
+  test('is active again if the record gains the entry', async () => {
+    await settleAfter(HOUR_MS);
+    gateway.stays.set(id, stay);
+    await settleAfter(HOUR_MS);
+    expect((await driver.getSession(id)).state).toBe('active');
+  });
+});
+
+test('a stay whose record disappears after showing the entry stays active', async () => {
+  const { id } = await driver.pressEnter();
+  await settleAfter(MINUTE_MS);
+  gateway.stays.delete(id);
+  await settleAfter(HOUR_MS);
+  expect((await driver.getSession(id)).state).toBe('active');
+});
+
 test('an exit whose answer was lost is billed up to the opening', async () => {
   const { id } = await driver.pressEnter();
   advanceTime(HOUR_MS);

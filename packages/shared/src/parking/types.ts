@@ -14,6 +14,8 @@ export type BarrierDirection = 'entry' | 'exit';
 
 /** `refused` is the gateway's 409, as when no car is at the barrier. */
 export type BarrierFailureReason = 'no_response' | 'refused';
+/** `not_entered`: the barrier opened, but the car park recorded no entry. */
+export type SessionFailureReason = BarrierFailureReason | 'not_entered';
 
 /** The car park as it was at the entry. Later imports do not change it. */
 export interface CarParkSnapshot extends Coordinates {
@@ -34,7 +36,7 @@ export interface ParkingSession {
   state: ParkingSessionState;
   /** Both are null unless `state` is `failed`. */
   failedStep: BarrierDirection | null;
-  failureReason: BarrierFailureReason | null;
+  failureReason: SessionFailureReason | null;
   /** The gateway's entry time or, until it is known, the time of the request. */
   startedAt: string;
   endedAt: string | null;

@@ -1,6 +1,6 @@
 // Tells the driver what has happened to an open session, and what to do next.
 
-import type { BarrierFailureReason } from '@voiela/shared';
+import type { SessionFailureReason } from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import type { ParkingPhase } from '../../helpers/parkingDisplay';
 import { useSessionStatus } from '../../hooks/useSession';
@@ -8,7 +8,7 @@ import Banner from '../Banner';
 
 interface SessionBannerProps {
   phase: ParkingPhase;
-  failureReason: BarrierFailureReason | null;
+  failureReason: SessionFailureReason | null;
 }
 
 export default function SessionBanner({

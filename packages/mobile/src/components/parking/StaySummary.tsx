@@ -5,8 +5,8 @@ import { MINUTE_MS, type ParkingSession } from '@voiela/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { formatTagNumber } from '../../helpers/tagDisplay';
+import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useMarkSummarySeen,
@@ -19,6 +19,7 @@ import HeroCard from '../HeroCard';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Screen from '../Screen';
+import IntercomButton from './IntercomButton';
 
 interface StaySummaryProps {
   session: ParkingSession;
@@ -79,6 +80,7 @@ export default function StaySummary({ session }: StaySummaryProps) {
           value={formatTagNumber(session.tagNumber)}
         />
       </View>
+      <IntercomButton phone={session.carPark.intercomPhone} />
     </Screen>
   );
 }

@@ -56,6 +56,8 @@ export const parking = {
     no_response: 'Barrier did not respond, use the intercom.',
     refused:
       'The barrier refused to open. Drive up to it so that it detects your vehicle, then try again.',
+    not_entered:
+      'The car park did not see your vehicle come in, so nothing is billed. If you are inside, use the intercom.',
   },
   entryUnconfirmed:
     'No answer received. If the barrier opened, drive in: the session will appear when the network is back.',

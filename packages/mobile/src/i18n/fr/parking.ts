@@ -57,6 +57,8 @@ export const parking = {
     no_response: 'La barrière n’a pas répondu, utilisez l’interphone.',
     refused:
       'La barrière a refusé de s’ouvrir. Avancez jusqu’à elle pour qu’elle détecte votre véhicule, puis réessayez.',
+    not_entered:
+      'Le parking n’a pas vu entrer votre véhicule : rien n’est facturé. Si vous y êtes, utilisez l’interphone.',
   },
   entryUnconfirmed:
     'Réponse non reçue. Si la barrière s’est ouverte, entrez : le stationnement s’affichera au retour du réseau.',

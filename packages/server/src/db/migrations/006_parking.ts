@@ -17,7 +17,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       state text not null
         check (state in ('starting', 'active', 'ending', 'closed', 'failed')),
       failed_step text check (failed_step in ('entry', 'exit')),
-      failure_reason text check (failure_reason in ('no_response', 'refused')),
+      failure_reason text
+        check (failure_reason in ('no_response', 'refused', 'not_entered')),
       is_unsettled boolean not null generated always as
         (state <> 'closed' and failed_step is distinct from 'entry') stored,
       requested_at timestamptz not null,
@@ -28,6 +29,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       command_id uuid,
       -- The expiry of the latest command.
       command_expires_at timestamptz not null,
+      -- The gateway's record has shown the entry at least once.
+      is_entry_recorded boolean not null default false,
       -- The gateway had no record of the stay after the entry command expired.
       was_reported_absent boolean not null default false,
       -- When the job reads the gateway's record. Null once the session is final.

@@ -3,6 +3,7 @@ import type {
   BarrierFailureReason,
   CarParkSnapshot,
   ParkingSessionState,
+  SessionFailureReason,
 } from '@voiela/shared';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -19,7 +20,7 @@ export interface ParkingTables {
     barrierRef: string;
     state: ParkingSessionState;
     failedStep: BarrierDirection | null;
-    failureReason: BarrierFailureReason | null;
+    failureReason: SessionFailureReason | null;
     isUnsettled: GeneratedAlways<boolean>;
     requestedAt: Date;
     startedAt: Date;
@@ -27,6 +28,7 @@ export interface ParkingTables {
     amountCents: number | null;
     commandId: string | null;
     commandExpiresAt: Date;
+    isEntryRecorded: Generated<boolean>;
     wasReportedAbsent: Generated<boolean>;
     nextCheckAt: Date | null;
     revision: Generated<number>;

@@ -1,6 +1,12 @@
 // Applies one reading of the gateway's record, and schedules the next one.
 
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@voiela/shared';
+import {
+  DAY_MS,
+  HOUR_MS,
+  isStayRunning,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@voiela/shared';
 import type { Database } from '../../db/database';
 import { correctParkingCharge } from '../billing/correctParkingCharge';
 import type { StayLookup } from './gatewayClient';
@@ -20,6 +26,8 @@ export const MIN_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_CHECK_INTERVAL_MS = HOUR_MS;
 /** How long after a command the record may still gain its entry or exit. */
 const MAX_RECORD_DELAY_MS = DAY_MS;
+/** How long a stay runs on an opened barrier alone, with no recorded entry. */
+const ENTRY_RECORD_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** A settled session backs off by a tenth of the time since its last command. */
 function computeNextCheck(
@@ -55,6 +63,22 @@ async function confirmClosedStay(
   await setNextCheck(trx, session, null);
 }
 
+/** Makes a failed entry of a stay whose driver turned back at the open barrier. */
+async function cancelUnrecordedStay(
+  trx: Database,
+  session: SessionRow,
+  lookupTime: Date
+): Promise<void> {
+  if (!isStayRunning(session) || session.isEntryRecorded) return;
+  const elapsedMs = lookupTime.getTime() - session.requestedAt.getTime();
+  if (elapsedMs < ENTRY_RECORD_TIMEOUT_MS) return;
+  await changeState(trx, session, {
+    state: 'failed',
+    failedStep: 'entry',
+    failureReason: 'not_entered',
+  });
+}
+
 async function reconcileOpenSession(
   trx: Database,
   session: SessionRow,
@@ -66,14 +90,20 @@ async function reconcileOpenSession(
   if (session.commandId && isExpired) {
     await failCommand(trx, session, 'no_response');
   }
+  const updateQuery = trx
+    .updateTable('parkingSessions')
+    .where('id', '=', session.id);
   if (typeof lookup !== 'string') {
+    if (!session.isEntryRecorded)
+      await updateQuery.set({ isEntryRecorded: true }).execute();
     await applyStay(trx, await getSessionRow(trx, session), lookup);
   } else if (lookup === 'absent' && isExpired) {
-    await trx
-      .updateTable('parkingSessions')
-      .set({ wasReportedAbsent: true })
-      .where('id', '=', session.id)
-      .execute();
+    await updateQuery.set({ wasReportedAbsent: true }).execute();
+    await cancelUnrecordedStay(
+      trx,
+      await getSessionRow(trx, session),
+      lookupTime
+    );
   }
 }
 
