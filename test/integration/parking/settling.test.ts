@@ -153,7 +153,7 @@ describe('an exit pressed after the car left, with the record unavailable', () =
     expect(await driver.listCharges()).toEqual([{ id, amountCents: 200 }]);
   });
 
-  // Months are billed in order, so the next two tests use consecutive ones.
+  // Months are billed in order, so the next three tests use consecutive ones.
   test('is billed with the month of the recorded exit', async () => {
     server.setTime('2026-03-31T21:00:00+02:00');
     await pressLateExit();
@@ -177,6 +177,21 @@ describe('an exit pressed after the car left, with the record unavailable', () =
       ],
       totalCents: 200,
     });
+  });
+
+  test('keeps its business flag when it is replaced', async () => {
+    server.setTime('2026-05-31T08:00:00Z');
+    const { id } = await pressLateExit();
+    await driver.api
+      .put(`/charges/${id}/business`)
+      .send({ isBusiness: true })
+      .expect(200);
+    advanceTime(DAY_MS);
+    await server.runOps('bill', '--month', '2026-05');
+    await settleAfter(HOUR_MS);
+    expect((await driver.api.get(`/charges/${id}-R`)).body.isBusiness).toBe(
+      true
+    );
   });
 
   test('is not billed again after the operator has cancelled it', async () => {

@@ -57,7 +57,7 @@ export default function AttachmentField({
       </View>
       <FieldMessage
         hint={t('support.attachment.hint')}
-        errorMessage={errorMessage}
+        errorMessage={errorMessage ?? undefined}
       />
     </View>
   );

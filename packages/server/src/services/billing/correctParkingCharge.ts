@@ -61,7 +61,10 @@ export async function correctParkingCharge(
       issuedAt: toParisDate(now),
       reason: CREDIT_NOTE_REASON,
     });
-    await recordParkingCharge(trx, stay, charge.id + REPLACEMENT_ID_SUFFIX);
+    await recordParkingCharge(trx, stay, {
+      chargeId: charge.id + REPLACEMENT_ID_SUFFIX,
+      isBusiness: charge.isBusiness,
+    });
   }
   return true;
 }

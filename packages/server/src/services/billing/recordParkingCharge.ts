@@ -25,7 +25,7 @@ export interface ClosedStay {
 export async function recordParkingCharge(
   trx: Database,
   stay: ClosedStay,
-  chargeId = stay.sessionId
+  { chargeId = stay.sessionId, isBusiness = false } = {}
 ): Promise<void> {
   const firstOpenMonth = (await tryAcquireSharedBillingLock(trx))
     ? await getFirstOpenMonth(trx)
@@ -41,6 +41,7 @@ export async function recordParkingCharge(
       startedAt: stay.startedAt,
       occurredAt: stay.endedAt,
       amountCents: stay.amountCents,
+      isBusiness,
       billingMonth: buildBillingMonthSql(
         sql`${stay.endedAt}::timestamptz`,
         firstOpenMonth

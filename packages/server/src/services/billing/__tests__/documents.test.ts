@@ -115,6 +115,21 @@ describe('the trip report', () => {
     ]);
   });
 
+  test('spreads the VAT tag by tag, as the PDF does', async () => {
+    await account.importRows(
+      account.buildRow({
+        tag_number: account.tags[1].number,
+        occurred_at: '2025-03-11T08:00:00Z',
+      }),
+      account.buildRow({ occurred_at: '2025-03-12T08:00:00Z' })
+    );
+    expect((await readCsvRows()).map(row => row.TVA)).toEqual([
+      '1,67',
+      '1,67',
+      '1,66',
+    ]);
+  });
+
   test('keeps a formula as text', async () => {
     await account.addPassage({ entry_station: '=1+1;"x"' });
     expect((await readCsvRows()).map(row => row.Entrée)).toContain(`'=1+1;"x"`);

@@ -1,6 +1,6 @@
 // The trip report for a French spreadsheet: BOM, semicolons and decimal commas.
 
-import { createVatAllocator, formatCents } from '@voiela/shared';
+import { createVatAllocator, formatCents, type Charge } from '@voiela/shared';
 import { stringify } from 'csv-stringify/sync';
 import {
   formatChargeCategory,
@@ -30,12 +30,26 @@ function formatDecimal(cents: number): string {
   return formatCents(cents, 'fr').replace(/[\s€]/g, '');
 }
 
-export function renderReportCsv({ buyer, charges }: ReportData): string {
-  const tagById = new Map(buyer.tags.map(tag => [tag.id, tag]));
+/** Allocates tag by tag, as the PDF does, so that a line has the same VAT in both. */
+function allocateChargeVat({
+  buyer,
+  charges,
+}: ReportData): Map<Charge, number> {
   const allocateVat = createVatAllocator();
+  return new Map(
+    buyer.tags
+      .flatMap(tag => charges.filter(charge => charge.tagId === tag.id))
+      .map(charge => [charge, allocateVat(charge.amountCents)])
+  );
+}
+
+export function renderReportCsv(report: ReportData): string {
+  const { buyer, charges } = report;
+  const tagById = new Map(buyer.tags.map(tag => [tag.id, tag]));
+  const vatCentsByCharge = allocateChargeVat(report);
   const rows = charges.map(charge => {
     const tag = tagById.get(charge.tagId);
-    const vatCents = allocateVat(charge.amountCents);
+    const vatCents = vatCentsByCharge.get(charge) ?? 0;
     return [
       ...formatChargeTime(charge),
       tag?.number,
