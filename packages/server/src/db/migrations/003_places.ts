@@ -5,7 +5,7 @@ const FUEL_GRADES = ['diesel', 'sp95', 'e10', 'sp98', 'e85', 'lpg'];
 function buildPriceIndexSql(grade: string): string {
   return `
     create index places_${grade}_price_index
-      on places (((offers -> '${grade}')::integer), lat, lng)
+      on places (floor(lat), ((offers -> '${grade}')::integer), lat, lng)
       where offers ? '${grade}';`;
 }
 

@@ -30,23 +30,38 @@ function buildNearestSql(kind: PlaceKind): string {
 }
 
 /**
- * Scans the grade's price index until enough stations are within the radius.
- * The index holds lat and lng, so distant stations cost no table access.
+ * Scans the grade's price index within one degree of latitude. The index holds
+ * lat and lng, so distant stations cost no table access.
  */
-function buildCheapestSql(grade: FuelGrade): string {
+function buildBandScanSql(grade: FuelGrade, bandOffset: number): string {
   const latSpan = `(select degrees((${RADIUS} + 1) / ${EARTH_RADIUS_M}))`;
   const lngSpan = `(select ${latSpan} / cosd(least(89, abs(${LAT}) + 1)))`;
   return `
-    select * from (
-      select *, ${CHORD} as chord, (offers -> '${grade}')::integer as price
-      from places
-      where ${buildFilterSql('fuel')} and offers ? '${grade}'
-        and lat between ${LAT} - ${latSpan} and ${LAT} + ${latSpan}
-        and lng between ${LNG} - ${lngSpan} and ${LNG} + ${lngSpan}
-        and chord_to_distance_m(${CHORD}) <= ${RADIUS}
-      order by price fetch first ${LIMIT} rows with ties
-    ) as cheapest
-    order by price, chord limit ${LIMIT}`;
+    select ctid as row_id, ${CHORD} as chord, (offers -> '${grade}')::integer as price
+    from places
+    where ${buildFilterSql('fuel')} and offers ? '${grade}'
+      and floor(lat) = floor(${LAT} - ${latSpan}) + ${bandOffset}
+      and lat between ${LAT} - ${latSpan} and ${LAT} + ${latSpan}
+      and lng between ${LNG} - ${lngSpan} and ${LNG} + ${lngSpan}
+      and chord_to_distance_m(${CHORD}) <= ${RADIUS}
+    order by price`;
+}
+
+/**
+ * The largest search spans under a degree of latitude, so it merges two scans.
+ * Hundreds of stations can share a price, so whole rows are read after the sort.
+ */
+function buildCheapestSql(grade: FuelGrade): string {
+  return `
+    select places.*, chord from (
+      select * from (
+        (${buildBandScanSql(grade, 0)}) union all (${buildBandScanSql(grade, 1)})
+        order by price fetch first ${LIMIT} rows with ties
+      ) as candidates
+      order by price, chord limit ${LIMIT}
+    ) as cheapest,
+      lateral (select * from places where ctid = row_id offset 0) as places
+    order by price, chord`;
 }
 
 /**

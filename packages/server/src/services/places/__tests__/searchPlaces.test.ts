@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { computeDistanceM } from '@voiela/shared';
+import { computeDistanceM, MAX_SEARCH_RADIUS_M } from '@voiela/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatCsv } from '../../../__tests__/support/tempFiles';
@@ -81,6 +81,48 @@ describe('GET /places', () => {
     expect(
       await searchPlaces('fuel', { grade: 'diesel', sort: 'price', limit: 2 })
     ).toMatchObject([{ lat: 47.7 }, DIJON]);
+  });
+
+  test('sort=price agrees with a full scan across degrees of latitude', async () => {
+    const stations = Array.from({ length: 60 }, (_, index) => ({
+      lat: 45.7 + index * 0.05,
+      lng: 5,
+      priceMilliEuro: 1500 + ((index * 37) % 60),
+    }));
+    await importStations(
+      stations.map(({ priceMilliEuro, ...position }) => ({
+        ...position,
+        content: buildPriceXml((priceMilliEuro / 1000).toFixed(3)),
+      }))
+    );
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 4600, max: 4800 }),
+        async hundredths => {
+          const query = {
+            lat: hundredths / 100,
+            lng: 5,
+            radius: MAX_SEARCH_RADIUS_M,
+            limit: 10,
+          };
+          const expectedPrices = stations
+            .filter(station => computeDistanceM(query, station) <= query.radius)
+            .map(station => station.priceMilliEuro)
+            .sort((first, second) => first - second)
+            .slice(0, query.limit);
+          const places = await searchPlaces('fuel', {
+            ...query,
+            grade: 'diesel',
+            sort: 'price',
+          });
+          expect(
+            places.map(place => place.details.fuelPrices[0].priceMilliEuro)
+          ).toEqual(expectedPrices);
+        }
+      ),
+      { numRuns: 30 }
+    );
   });
 
   test('grade keeps the stations that have its price', async () => {
