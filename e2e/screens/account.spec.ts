@@ -25,7 +25,7 @@ defineTour('a visitor who signs in', async ({ tour, app }) => {
 });
 
 defineTour('the account', async ({ tour, app }) => {
-  const { id, email, tagNumber } = await app.createSubscriber();
+  const { id, email } = await app.createSubscriber();
   await tour.inspectRequestStates('Account', /\/api\/me$/, async () => {
     await app.launchSignedIn(email);
     await tour.openTab('Account');
@@ -39,7 +39,7 @@ defineTour('the account', async ({ tour, app }) => {
   await tour.goBack();
   await app.pressDialogButton(tour.getLabel('common.discard'));
 
-  await app.pressButton(tagNumber);
+  await app.pressButton(tour.getLabel('accounts.tag.numbered'));
   await tour.inspect('Tag-active', 'accounts.tag.declareLost');
   await tour.visitScreen(
     'accounts.tag.nickname',

@@ -4,11 +4,17 @@ import { defineTour } from './support/defineTour';
 
 const { name, lat, lng } = DEMO_TAG_CAR_PARK;
 
-defineTour('a parking session', async ({ tour, app, page }) => {
+/** Returns the id of the new subscriber that it signs in. */
+async function openTagCarPark({ tour, app, page }) {
   const { id, email } = await app.createSubscriber();
   await app.launchSignedIn(email);
   await tour.openTab('Map');
   await page.getByTestId('place-row').filter({ hasText: name }).click();
+  return id;
+}
+
+defineTour('a parking session', async ({ tour, app, page }) => {
+  const id = await openTagCarPark({ tour, app, page });
   await app.setPosition({ lat: lat + 0.02, lng });
   await tour.pressButton('parking.startSession');
   await tour.inspect(
@@ -51,6 +57,34 @@ defineTour('a parking session', async ({ tour, app, page }) => {
   await tour.inspect('ParkingSession-offline', 'parking.exitQueued');
   await app.setOffline(false);
   await tour.inspect('ParkingSession-closed', 'parking.addedToBill');
+});
+
+defineTour('an unrecorded entry', async ({ tour, app, page }) => {
+  await openTagCarPark({ tour, app, page });
+  await app.setPosition({ lat, lng });
+  await tour.pressButton('parking.startSession');
+  await tour.pressButton('parking.enter');
+  await tour.getControl('button', 'parking.exit').waitFor();
+  // The server would take 15 minutes to report this.
+  await page.route(
+    '**/parking/sessions',
+    async route => {
+      const body = await (await route.fetch()).json();
+      const items = body.items.map(session => ({
+        ...session,
+        state: 'failed',
+        failedStep: 'entry',
+        failureReason: 'not_entered',
+        revision: session.revision + 1,
+      }));
+      await route.fulfill({ json: { ...body, items } });
+    },
+    { times: 1 }
+  );
+  await tour.inspect(
+    'ParkingSession-unrecorded',
+    'parking.failures.not_entered'
+  );
 });
 
 async function openReservationForm({ tour, app, page }) {

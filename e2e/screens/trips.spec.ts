@@ -33,6 +33,12 @@ defineTour('a planned trip', async ({ tour, app, page }) => {
   );
   await tour.inspect('PlanTrip-filled', 'trips.parking.title');
 
+  // A stop is in no cached search, so its screen has to load it.
+  await tour.inspectRequestStates('PlaceDetail', /\/api\/places\//, () =>
+    app.getButton(/Km \d/).first().click()
+  );
+  await tour.goBack();
+
   await tour.pressButton('trips.costs.fuel');
   await tour.inspect('PlanTrip-price', 'trips.price.apply');
   await tour.pressButton('common.cancel');
