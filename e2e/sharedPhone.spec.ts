@@ -69,7 +69,11 @@ for (const [name, endSession] of [
       TICKET_SUBJECT,
       'exportedAt',
     ];
-    const findMarkers = text => markers.filter(marker => text.includes(marker));
+    // Screens show a tag number in groups of digits.
+    const findMarkers = text =>
+      markers.filter(marker =>
+        text.replace(/(?<=\d) (?=\d)/g, '').includes(marker)
+      );
     const findStoredMarkers = async () =>
       findMarkers(await readPhoneContents(app));
     await app.launchSignedIn(firstUser.email);
@@ -78,7 +82,7 @@ for (const [name, endSession] of [
 
     await endSession(app, firstUser.id);
     await app.submitSignInForm(secondUser.email);
-    await expect(app.getButton(secondUser.tagNumber)).toBeVisible();
+    await expect(app.getText(secondUser.customerRef)).toBeVisible();
     await app.openTab('Menu');
     await app.pressButton('Mes demandes');
     await expect(app.getText('Aucune demande')).toBeVisible();

@@ -42,13 +42,15 @@ const [TUESDAY, THURSDAY, SATURDAY] = [2, 4, 6];
 function planRoundTrip(date: string, random: Random): RoundTrip | null {
   const weekday = new Date(date).getUTCDay();
   const monthNumber = date.slice(5, 7);
+  const weekNumber = Math.ceil(Number(date.slice(8)) / 7);
   const dayTrip = { vehicle: 'car', nightCount: 0, isBusiness: false } as const;
 
   if (
     weekday === TUESDAY ||
     (weekday === THURSDAY && random.nextFloat() < 0.5)
   ) {
-    if (monthNumber === '08') return null;
+    // The summer break leaves every month with a business trip.
+    if (monthNumber === '08' && weekNumber <= 3) return null;
     return {
       ...dayTrip,
       route: random.pickItem(WORK_ROUTES),
@@ -57,7 +59,6 @@ function planRoundTrip(date: string, random: Random): RoundTrip | null {
   }
   if (weekday !== SATURDAY) return null;
 
-  const weekNumber = Math.ceil(Number(date.slice(8)) / 7);
   const route = random.pickItem(WEEKEND_ROUTES);
   const isRidingSeason = monthNumber >= '04' && monthNumber <= '10';
   if (weekNumber === 1 || (weekNumber === 4 && isRidingSeason)) {
