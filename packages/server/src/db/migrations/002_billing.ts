@@ -47,8 +47,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       period_month text collate "C" not null references billing_runs,
       total_cents bigint not null check (total_cents > 0),
       -- The only columns that change: the sums of payments and credit notes.
-      paid_cents bigint not null default 0
-        check (paid_cents between 0 and total_cents),
+      paid_cents bigint not null default 0 check (paid_cents >= 0),
       credited_cents bigint not null default 0
         check (credited_cents between 0 and total_cents),
       buyer jsonb not null,

@@ -42,39 +42,20 @@ const DELETE_REPEATS_QUERY = sql`
   where (earlier.invoice_id, earlier.reference) = (staged.invoice_id, staged.reference)
     and earlier.line < staged.line`;
 
-// An invoice's payments stay from 0 to its total. The limit ignores credit notes,
-// since a debit may have been sent before one.
-const OUT_OF_RANGE_REASON = sql`case when amount_cents > 0
-  then 'the amount takes the payments above the invoice''s total'
-  else 'the amount returns more than was paid' end`;
-
-// Rows that fit in no order go first, so that they cannot displace a valid later row.
+// Several payments may exceed the total, as after a duplicate debit. One cannot.
 const OVERSIZED_PAYMENT_QUERY = sql`
-  select line, ${OUT_OF_RANGE_REASON}
-  from (
-    select line, invoice_id, amount_cents,
-      sum(least(amount_cents, 0)) over same_invoice as negative_cents,
-      sum(greatest(amount_cents, 0)) over same_invoice as positive_cents
-    from staged_payments window same_invoice as (partition by invoice_id)
-  ) staged
-  join invoices on invoices.id = staged.invoice_id
-  where paid_cents + negative_cents + amount_cents > total_cents
-    or paid_cents + positive_cents + amount_cents < 0`;
+  select line, 'the amount is above the invoice''s total'
+  from staged_payments join invoices on invoices.id = invoice_id
+  where amount_cents > total_cents`;
 
-// Later sums include the first row that is out of range, so their rows go too.
-const RUNNING_TOTAL_QUERY = sql`
-  with running as (
-    select line, invoice_id, amount_cents, paid_cents
-      + sum(amount_cents) over (partition by invoice_id order by line)
-      between 0 and total_cents as is_in_range
-    from staged_payments join invoices on invoices.id = invoice_id
-  ), first_failures as (
-    select invoice_id, min(line) as failed_line
-    from running where not is_in_range group by invoice_id
-  )
-  select line, case when line = failed_line then ${OUT_OF_RANGE_REASON}
-    else format('it follows the rejected line %s of its invoice', failed_line) end
-  from running join first_failures using (invoice_id) where line >= failed_line`;
+const EXCESS_REFUND_QUERY = sql`
+  select line, 'the invoice''s negative amounts return more than was paid'
+  from (
+    select *, sum(amount_cents) over (partition by invoice_id) as added_cents
+    from staged_payments
+  ) staged
+  join invoices on invoices.id = invoice_id
+  where amount_cents < 0 and paid_cents + added_cents < 0`;
 
 /** A payment is identified by its invoice and reference, and is recorded once. */
 export async function mergePayments(
@@ -103,7 +84,7 @@ export async function mergePayments(
     await rejectStagedRows(db, 'staged_payments', query, reporter);
   }
   await DELETE_REPEATS_QUERY.execute(db);
-  for (const query of [OVERSIZED_PAYMENT_QUERY, RUNNING_TOTAL_QUERY]) {
+  for (const query of [OVERSIZED_PAYMENT_QUERY, EXCESS_REFUND_QUERY]) {
     await rejectStagedRows(db, 'staged_payments', query, reporter);
   }
 

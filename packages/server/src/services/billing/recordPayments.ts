@@ -67,9 +67,14 @@ export function recordPayment(
   options: Partial<Omit<Payment, 'sequenceNumber'>>
 ): Promise<Counts> {
   return runBulkTransaction(pool, PAYMENTS_LOCK_NAME, async transaction => {
-    const { balanceCents } = await transaction.db
+    const { balanceCents, recordedDate } = await transaction.db
       .selectFrom('invoices')
-      .select(BALANCE_CENTS_SQL.as('balanceCents'))
+      .leftJoin('payments', join =>
+        join
+          .onRef('invoiceId', '=', 'id')
+          .on('reference', '=', options.reference ?? null)
+      )
+      .select([BALANCE_CENTS_SQL.as('balanceCents'), 'paidAt as recordedDate'])
       .where('sequenceNumber', '=', sequenceNumber)
       .executeTakeFirstOrThrow(
         () => new InputError('No invoice has this number.')
@@ -79,7 +84,9 @@ export function recordPayment(
     }
 
     const today = toParisDate(getCurrentTime());
-    const { paidAt = today, amountCents = balanceCents, reference } = options;
+    const { amountCents = balanceCents, reference } = options;
+    // A repeat on a later day is the same payment.
+    const paidAt = options.paidAt ?? recordedDate ?? today;
     const payment = { sequenceNumber, paidAt, amountCents, reference };
     return mergePayments(transaction, [buildPaymentRow(1, payment, today)], {
       reportProgress() {},

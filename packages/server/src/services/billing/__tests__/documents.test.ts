@@ -57,7 +57,7 @@ describe('the invoice', () => {
     await server.context.pool.query(`
       update users set last_name = 'Durand';
       update tags set plate = 'ZZ-999-ZZ';
-      update subscriptions set plan_code = 'fixed';
+      update plans set name = name || '{"fr": "Autre"}';
       update operator set seller = seller || '{"name": "Autre SAS"}'`);
     await account.addPassage();
     await server.runOps('credit', passageId);
