@@ -69,6 +69,12 @@ export interface AccountsTables {
     deactivatedAt: Date | null;
     paymentLast4: string;
   };
+  subscriptionPlanHistory: {
+    id: Generated<number>;
+    userId: string;
+    fromMonth: string;
+    planCode: string;
+  };
   tags: {
     id: Generated<string>;
     userId: string;

@@ -120,6 +120,16 @@ test('"ops invite" mails a subscriber without a password once', async () => {
   ]);
 });
 
+test('"ops invite" mails an email that an import has corrected', async () => {
+  const row = buildSubscriberRow();
+  for (const email of [`mistyped.${row.email}`, row.email]) {
+    await server.runImport('subscribers', formatCsv([{ ...row, email }]));
+    await server.runOps('invite');
+    await server.runQueuedJobs();
+  }
+  expect(listMessages(row.email)).toHaveLength(1);
+});
+
 test('a reset answers not_configured without SMTP_URL', async () => {
   const { api } = await startIsolatedServer({ SMTP_URL: '' });
   const response = await api

@@ -154,17 +154,29 @@ test("a found tag's late passages are held only if dated during the loss", async
   expect(statuses).toEqual(['pending', 'held', 'pending']);
 });
 
-test.each(['subscription close', 'tag return'])(
-  '%s --last-day ends the monthly fee with that day',
-  async command => {
+describe.each(['subscription close', 'tag return'])('%s --last-day', action => {
+  async function setUpCommand() {
     const account = await setUpBilling(server, { plan_code: 'fixed' });
     const target =
-      command === 'tag return' ? account.tags[0].number : account.customerRef;
-    await runCommand(`${command} ${target} --last-day 31/03/2025`);
+      action === 'tag return' ? account.tags[0].number : account.customerRef;
+    return { account, command: `${action} ${target}` };
+  }
+
+  test('ends the monthly fee with that day', async () => {
+    const { account, command } = await setUpCommand();
+    await runCommand(`${command} --last-day 31/03/2025`);
     await account.billMonths('2025-03', '2025-04');
     expect(await account.getInvoiceTotals()).toEqual({ '2025-03': 150 });
-  }
-);
+  });
+
+  test('backdates an earlier run that lacked it', async () => {
+    const { account, command } = await setUpCommand();
+    await runCommand(command);
+    await runCommand(`${command} --last-day 31/03/2025`);
+    await account.billMonths('2025-03', '2025-04');
+    expect(await account.getInvoiceTotals()).toEqual({ '2025-03': 150 });
+  });
+});
 
 test('a loss reported after a block holds the passages already imported', async () => {
   const account = await setUpBilling(server);

@@ -13,6 +13,12 @@ async function listAccountData(db: Database, userId: string) {
   return {
     profile: await getUser(db, userId),
     subscription: await getSubscription(db, userId),
+    planHistory: await db
+      .selectFrom('subscriptionPlanHistory')
+      .select(['planCode', 'fromMonth'])
+      .where('userId', '=', userId)
+      .orderBy('id')
+      .execute(),
     tags: await selectTags(db, userId)
       .select(['startDate', 'deactivatedAt', 'lostAt'])
       .orderBy('number')

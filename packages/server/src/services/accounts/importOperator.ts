@@ -70,7 +70,7 @@ export async function importOperator(
     operatorFileSchema,
     await readJson(source, MAX_FILE_LENGTH)
   );
-  await db.transaction().execute(async trx => {
+  return db.transaction().execute(async trx => {
     await trx
       .insertInto('operator')
       .values(operator)
@@ -87,7 +87,13 @@ export async function importOperator(
         .onConflict(conflict => conflict.column('code').doUpdateSet(row))
         .execute();
     }
-    await recordFeeChanges(trx, options, getCurrentTime());
+    return {
+      plans: plans.length,
+      'fees set or changed': await recordFeeChanges(
+        trx,
+        options,
+        getCurrentTime()
+      ),
+    };
   });
-  return { plans: plans.length };
 }

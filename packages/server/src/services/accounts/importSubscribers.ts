@@ -86,13 +86,16 @@ export async function importSubscribers(
       transaction.db,
       skipDeletedUsersQuery
     );
-    if (options.overwriteEdits)
-      await clearEditFlagsQuery.execute(transaction.db);
-    await rejectSubscriberConflicts(transaction.db, reporter);
-    const counts = await mergeStagedSubscribers(transaction.db);
-    await recordPlanChanges(transaction.db, options, getCurrentTime());
+    const { overwriteEdits = false } = options;
+    await rejectSubscriberConflicts(transaction.db, overwriteEdits, reporter);
+    if (overwriteEdits) await clearEditFlagsQuery.execute(transaction.db);
     return {
-      ...counts,
+      ...(await mergeStagedSubscribers(transaction.db)),
+      'plans set or changed': await recordPlanChanges(
+        transaction.db,
+        options,
+        getCurrentTime()
+      ),
       'rows of deleted accounts skipped': skippedCount,
     };
   });

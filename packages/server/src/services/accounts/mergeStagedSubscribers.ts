@@ -34,6 +34,8 @@ const resetChangedEmailsQuery = sql`
     where staged.customer_ref = users.customer_ref and staged.email <> users.email
       and 'email' <> all (edited_fields)
     returning users.id
+  ), revoked_links as (
+    delete from email_changes where user_id in (table changed_users)
   )
   delete from auth_sessions where user_id in (table changed_users)`;
 

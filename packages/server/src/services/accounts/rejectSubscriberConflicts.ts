@@ -7,7 +7,7 @@ import type { Reporter } from '../imports/reporter';
 
 // Conflicts with stored data come first, so that an invalid earlier row cannot
 // displace a valid later one.
-const CONFLICT_QUERIES = [
+const buildConflictQueries = (overwriteEdits: boolean) => [
   sql`
     select line, format('tag_number "%s" belongs to customer %s',
       tag_number, users.customer_ref) as reason
@@ -24,7 +24,7 @@ const CONFLICT_QUERIES = [
       and not exists (
         select from users
         where users.customer_ref = staged.customer_ref
-          and ('email' = any (users.edited_fields) or users.deleted_at is not null)
+          and 'email' = any (users.edited_fields) and not ${sql.lit(overwriteEdits)}
       )`,
   sql`
     select line, format('tag_number "%s" is on line %s with different values',
@@ -59,9 +59,10 @@ const CONFLICT_QUERIES = [
 
 export async function rejectSubscriberConflicts(
   db: Database,
+  overwriteEdits: boolean,
   reporter: Reporter
 ): Promise<void> {
-  for (const query of CONFLICT_QUERIES) {
+  for (const query of buildConflictQueries(overwriteEdits)) {
     await rejectStagedRows(db, 'staged_subscribers', query, reporter);
   }
 }

@@ -1,15 +1,17 @@
 import { getParisDateRange, toParisDate } from '@voiela/shared';
 import { InputError } from '../imports/errors';
 
-/** Returns the end of `lastDay` in Paris, or `now` if that is earlier or there is no `lastDay`. */
+/** Returns `storedTime`, else `now`, or the end of `lastDay` in Paris if that is earlier. */
 export function resolveDeactivationTime(
+  storedTime: Date | null,
   lastDay: string | undefined,
   now: Date
 ): Date {
-  const today = toParisDate(now);
-  if (!lastDay || lastDay === today) return now;
-  if (lastDay > today) {
+  const time = storedTime ?? now;
+  if (!lastDay) return time;
+  if (lastDay > toParisDate(now)) {
     throw new InputError(`--last-day ${lastDay} is in the future.`);
   }
-  return getParisDateRange(lastDay, lastDay).end;
+  const { end } = getParisDateRange(lastDay, lastDay);
+  return end < time ? end : time;
 }

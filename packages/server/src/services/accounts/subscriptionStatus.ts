@@ -67,7 +67,14 @@ export function setSubscriptionStatus(
         () =>
           new InputError(`No customer has reference or email "${customer}".`)
       );
-    if (stored.status === status) return false;
+    const now = getCurrentTime();
+    const deactivatedAt = resolveDeactivationTime(
+      stored.deactivatedAt,
+      lastDay,
+      now
+    );
+    const isBackdated = deactivatedAt < (stored.deactivatedAt ?? now);
+    if (stored.status === status && !isBackdated) return false;
     if (stored.deletedAt) {
       throw new InputError(`The account of "${customer}" is deleted.`);
     }
@@ -75,12 +82,10 @@ export function setSubscriptionStatus(
       throw new InputError(`The subscription of "${customer}" is closed.`);
     }
 
-    const now = getCurrentTime();
     if (status === 'active') {
       const startedAt = stored.deactivatedAt ?? now;
       await resumeSubscription(trx, userId, { startedAt, endedAt: now });
     } else {
-      const deactivatedAt = resolveDeactivationTime(lastDay, now);
       await deactivateSubscription(trx, userId, status, deactivatedAt);
     }
     return true;

@@ -74,16 +74,21 @@ export function setTagStatus(
     const firstOpenMonth = isLost ? await lockOpenMonths(trx) : null;
     const tag = await lockTag(trx, tagNumber);
     const isNewLoss = isLost && tag.lostAt === null;
-    if (tag.status === status && !isNewLoss) return false;
+    const now = getCurrentTime();
+    const deactivatedAt = resolveDeactivationTime(
+      tag.deactivatedAt,
+      lastDay,
+      now
+    );
+    const isBackdated = deactivatedAt < (tag.deactivatedAt ?? now);
+    if (tag.status === status && !isNewLoss && !isBackdated) return false;
     if (tag.status === 'returned' && status === 'blocked') {
       throw new InputError(`Tag ${tagNumber} has been returned.`);
     }
 
     if (status === 'active') {
-      await reactivateTag(trx, tag, getCurrentTime());
+      await reactivateTag(trx, tag, now);
     } else {
-      const deactivatedAt =
-        tag.deactivatedAt ?? resolveDeactivationTime(lastDay, getCurrentTime());
       const lostAt = isNewLoss ? deactivatedAt : tag.lostAt;
       await trx
         .updateTable('tags')

@@ -3,6 +3,7 @@
 
 import { toParisMonth } from '@voiela/shared';
 import { sql, type Expression } from 'kysely';
+import { countAffectedRows } from '../../db/countAffectedRows';
 import type { Database } from '../../db/database';
 import { EARLIEST_MONTH, findLastBilledMonth } from './billingMonths';
 
@@ -21,14 +22,14 @@ async function resolveFromMonth(
   return (await findLastBilledMonth(db)) ? toParisMonth(now) : EARLIEST_MONTH;
 }
 
-/** Records each plan whose fee differs from its last recorded one. */
+/** Records each plan whose fee differs from its last recorded one, and returns their count. */
 export async function recordFeeChanges(
   db: Database,
   options: PlanChangeOptions,
   now: Date
-): Promise<void> {
+): Promise<number> {
   const fromMonth = await resolveFromMonth(db, options, now);
-  await sql`
+  const query = sql`
     insert into plan_fee_history (plan_code, from_month, fee_kind, fee_cents)
     select code, case when recorded.id is null then ${EARLIEST_MONTH} else ${fromMonth} end,
       plans.fee_kind, plans.fee_cents
@@ -36,17 +37,18 @@ export async function recordFeeChanges(
       select * from plan_fee_history where plan_code = code order by id desc limit 1
     ) recorded on true
     where (plans.fee_kind, plans.fee_cents)
-      is distinct from (recorded.fee_kind, recorded.fee_cents)`.execute(db);
+      is distinct from (recorded.fee_kind, recorded.fee_cents)`;
+  return countAffectedRows(db, query);
 }
 
-/** Records each subscription whose plan differs from its last recorded one. */
+/** Records each subscription whose plan differs from its last recorded one, and returns their count. */
 export async function recordPlanChanges(
   db: Database,
   options: PlanChangeOptions,
   now: Date
-): Promise<void> {
+): Promise<number> {
   const fromMonth = await resolveFromMonth(db, options, now);
-  await sql`
+  const query = sql`
     insert into subscription_plan_history (user_id, from_month, plan_code)
     select user_id, case when recorded.id is null then ${EARLIEST_MONTH} else ${fromMonth} end,
       subscriptions.plan_code
@@ -54,10 +56,10 @@ export async function recordPlanChanges(
       select distinct on (user_id) * from subscription_plan_history
       order by user_id desc, id desc
     ) recorded using (user_id)
-    where subscriptions.plan_code is distinct from recorded.plan_code`.execute(
-    db
-  );
+    where subscriptions.plan_code is distinct from recorded.plan_code`;
+  const changeCount = await countAffectedRows(db, query);
   await sql`analyze subscription_plan_history`.execute(db);
+  return changeCount;
 }
 
 /** Builds a lateral subquery of one row: `plan_name`, `fee_kind` and `fee_cents`. */

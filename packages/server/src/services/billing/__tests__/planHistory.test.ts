@@ -55,6 +55,14 @@ test('--from-month postpones a change', async () => {
   expect(await billJulyAndAugust()).toEqual({ '2025-07': 150, '2025-08': 150 });
 });
 
+test('importing the old fee undoes a change, so that it can be postponed', async () => {
+  await account.billMonths('2025-06');
+  await importFees(250);
+  await importFees(150);
+  await importFees(250, '--from-month', '2025-09');
+  expect(await billJulyAndAugust()).toEqual({ '2025-07': 150, '2025-08': 150 });
+});
+
 test('a change before the first run applies to every month', async () => {
   await importFees(250);
   expect(await billJulyAndAugust()).toEqual({ '2025-07': 250, '2025-08': 250 });
