@@ -130,6 +130,7 @@ describe('towns', () => {
   test.each([
     ["l'arbresle", 'Rhône'],
     ['le mont saint michel', 'Manche'],
+    ['grande rue le mont saint michel', 'Manche'],
   ])(
     '"%s", which has no position, gives the towns of its postcode',
     async (text, expectedArea) => {

@@ -2,7 +2,7 @@ import type { Coordinates } from '@voiela/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { getParentCityName } from '../names';
-import { getUnpositionedMarker } from '../terms';
+import { getNameMarker, getUnpositionedMarker } from '../terms';
 import { listTownContext, type Town } from '../towns/town';
 import { isNumeric, toIndexWords } from '../words';
 import { indexNames, matchNames } from './matchNames';
@@ -122,15 +122,20 @@ export async function searchTrailingTown(
   return resultLists.find(results => results.length > 0) ?? [];
 }
 
-/** Returns the postcode of the largest town without a position that `tokens` name in full. */
+/** Returns the postcode of the town whose whole name ends the text, if it has no position. */
 export async function findUnpositionedPostcode(
   db: Database,
   tokens: Token[]
 ): Promise<string | null> {
-  const query = buildWordsQuery([getUnpositionedMarker(getTokensKey(tokens))]);
+  const queries = tokens.map((_token, index) => {
+    const key = getTokensKey(tokens.slice(index));
+    return buildWordsQuery([getNameMarker(key), getUnpositionedMarker(key)]);
+  });
+  // The longest name wins, then a namesake that has a position.
   const { rows } = await sql<{ postcode: string | null }>`
-    select postcodes ->> 0 as postcode from towns
-    where terms @@ ${query}::tsquery
-    order by population desc limit 1`.execute(db);
+    select case when lat is null then postcodes ->> 0 end as postcode
+    from unnest(${queries}::tsquery[]) with ordinality as suffixes (query, start_index)
+    join towns on terms @@ query
+    order by start_index, lat is null, population desc limit 1`.execute(db);
   return rows[0]?.postcode ?? null;
 }
