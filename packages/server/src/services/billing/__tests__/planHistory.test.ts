@@ -21,7 +21,8 @@ function importPlan(planCode: string, ...options: string[]) {
 async function billJulyAndAugust() {
   server.setTime('2025-09-05T10:00:00Z');
   await account.billMonths('2025-07', '2025-08');
-  const { '2025-06': _june, ...totals } = await account.getInvoiceTotals();
+  const totals = await account.getInvoiceTotals();
+  delete totals['2025-06'];
   return totals;
 }
 
