@@ -173,6 +173,7 @@ describe('streets', () => {
     ['12 reu victor hugo lille', '12 Rue Victor Hugo, 59000 Lille'],
     ['12 rue victor hugo lillle', '12 Rue Victor Hugo, 59000 Lille'],
     ['12 rue victorhugo lille', '12 Rue Victor Hugo, 59000 Lille'],
+    ['12 rue victor hugo ville', '12 Rue Victor Hugo, 59000 Lille'],
     ['rue de al charite', 'Rue de la Charité, 69002 Lyon'],
     ['rue de la loi 16 bte 2', 'Rue de la Loi 16, 1000 Bruxelles'],
     ['16 rue de la loi bruxelles', 'Rue de la Loi 16, 1000 Bruxelles'],

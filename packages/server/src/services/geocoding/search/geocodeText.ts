@@ -44,6 +44,7 @@ function selectBestResults(candidates: ScoredResult[]): GeocodeResult[] {
   return results;
 }
 
+/** Correcting every word of a street is slow, so known words come last. */
 async function searchIndexes(
   db: Database,
   text: string,
@@ -51,11 +52,19 @@ async function searchIndexes(
 ) {
   const { words, houseNumber } = parseSearchText(text);
   const tokens = await resolveTokens(db, words);
+  const strictTokens = tokens.map(token =>
+    token.isKnown ? { ...token, corrections: [] } : token
+  );
   const resultLists = await Promise.all([
     searchTowns(db, tokens, origin),
-    searchStreets(db, tokens, houseNumber, origin),
+    searchStreets(db, strictTokens, houseNumber, origin),
   ]);
-  return { words, tokens, results: resultLists.flat() };
+  const strictResults = resultLists.flat();
+  const results =
+    strictResults.length > 0
+      ? strictResults
+      : await searchStreets(db, tokens, houseNumber, origin);
+  return { words, tokens, results };
 }
 
 async function searchWithFallbacks(

@@ -19,6 +19,8 @@ export interface Token {
   text: string;
   /** The index words that `text` spells or abbreviates. */
   forms: string[];
+  /** False if no indexed word matches it as typed. */
+  isKnown: boolean;
   /** True for the last word, which may be half typed. */
   isPrefix: boolean;
   /** True for a prefix that occurs in a large share of all streets. */
@@ -61,13 +63,17 @@ export async function resolveTokens(
   const lastWord = words.at(-1) ?? '';
   const spellings = words.map(text => ({
     text,
+    forms: [...new Set([toIndexWord(text), ...listExpansions(text)])],
     edits:
       text === lastWord && text.length < MIN_CORRECTED_LAST_WORD_LENGTH
         ? []
         : listSingleEdits(text),
   }));
   const [streetCounts, prefixStreetCount] = await Promise.all([
-    getStreetCounts(db, [lastWord, ...spellings.flatMap(({ edits }) => edits)]),
+    getStreetCounts(db, [
+      lastWord,
+      ...spellings.flatMap(({ forms, edits }) => [...forms, ...edits]),
+    ]),
     getPrefixStreetCount(db, lastWord),
   ]);
   const correctedCompletions =
@@ -79,7 +85,7 @@ export async function resolveTokens(
     !isStopWord(lastWord) &&
     (streetCounts.get(lastWord) ?? 0) >= MIN_BROAD_PREFIX_STREET_COUNT;
 
-  return spellings.map(({ text, edits }, index) => {
+  return spellings.map(({ text, forms, edits }, index) => {
     const isPrefix = index === words.length - 1;
     const corrections = new Set([
       ...edits.filter(edit => streetCounts.has(edit)),
@@ -87,7 +93,10 @@ export async function resolveTokens(
     ]);
     return {
       text,
-      forms: [...new Set([toIndexWord(text), ...listExpansions(text)])],
+      forms,
+      isKnown:
+        forms.some(form => streetCounts.has(form)) ||
+        (isPrefix && prefixStreetCount !== null),
       isPrefix,
       isBroadPrefix: isPrefix && isBroad,
       isFrequentWord: isPrefix && isFrequentWord,

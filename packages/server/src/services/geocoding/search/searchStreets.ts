@@ -16,7 +16,6 @@ import {
 } from './ranking';
 import type { Token } from './resolveTokens';
 import { formatAddressName, formatStreetArea } from './streetLabels';
-import { removeCorrections } from './textQueries';
 
 /** A street is less important than its town, and more often sought nearby. */
 const TOWN_SIZE_WEIGHT = 0.5;
@@ -78,12 +77,13 @@ function addHouseNumber(
   return { ...match, cost: match.cost + COSTS.unknownHouseNumber };
 }
 
-async function findScoredStreets(
+export async function searchStreets(
   db: Database,
   tokens: Token[],
   houseNumber: HouseNumber | null,
   origin: Coordinates | null
 ): Promise<ScoredResult[]> {
+  if (tokens.every(token => isNumeric(token.text))) return [];
   const keys = houseNumber?.keys ?? [];
   const otherTokens = tokens.filter(
     (_token, index) => index !== houseNumber?.wordIndex
@@ -104,24 +104,4 @@ async function findScoredStreets(
       cost;
     return { ...result, score };
   });
-}
-
-/** Corrects typos only if the text matches no street as typed. */
-export async function searchStreets(
-  db: Database,
-  tokens: Token[],
-  houseNumber: HouseNumber | null,
-  origin: Coordinates | null
-): Promise<ScoredResult[]> {
-  if (tokens.every(token => isNumeric(token.text))) return [];
-  const literalTokens = removeCorrections(tokens);
-  const results = await findScoredStreets(
-    db,
-    literalTokens,
-    houseNumber,
-    origin
-  );
-  return results.length > 0
-    ? results
-    : findScoredStreets(db, tokens, houseNumber, origin);
 }
