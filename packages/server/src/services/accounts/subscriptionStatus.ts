@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { InputError } from '../imports/errors';
-import { resolveDeactivationTime } from './resolveDeactivationTime';
+import { resolveDeactivation } from './resolveDeactivation';
 import { listTags } from './tags';
 
 /** Closing a suspended subscription keeps the earlier of the two times. */
@@ -68,12 +68,11 @@ export function setSubscriptionStatus(
           new InputError(`No customer has reference or email "${customer}".`)
       );
     const now = getCurrentTime();
-    const deactivatedAt = resolveDeactivationTime(
+    const { deactivatedAt, isBackdated } = resolveDeactivation(
       stored.deactivatedAt,
       lastDay,
       now
     );
-    const isBackdated = deactivatedAt < (stored.deactivatedAt ?? now);
     if (stored.status === status && !isBackdated) return false;
     if (stored.deletedAt) {
       throw new InputError(`The account of "${customer}" is deleted.`);

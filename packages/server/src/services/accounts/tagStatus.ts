@@ -6,7 +6,7 @@ import type { Database } from '../../db/database';
 import { lockOpenMonths } from '../billing/billingMonths';
 import { holdPassagesOfLostTags } from '../billing/heldPassages';
 import { InputError } from '../imports/errors';
-import { resolveDeactivationTime } from './resolveDeactivationTime';
+import { resolveDeactivation } from './resolveDeactivation';
 
 export interface TagStatusChange {
   status: Exclude<TagStatus, 'blocked_pending'>;
@@ -75,12 +75,11 @@ export function setTagStatus(
     const tag = await lockTag(trx, tagNumber);
     const isNewLoss = isLost && tag.lostAt === null;
     const now = getCurrentTime();
-    const deactivatedAt = resolveDeactivationTime(
+    const { deactivatedAt, isBackdated } = resolveDeactivation(
       tag.deactivatedAt,
       lastDay,
       now
     );
-    const isBackdated = deactivatedAt < (tag.deactivatedAt ?? now);
     if (tag.status === status && !isNewLoss && !isBackdated) return false;
     if (tag.status === 'returned' && status === 'blocked') {
       throw new InputError(`Tag ${tagNumber} has been returned.`);
