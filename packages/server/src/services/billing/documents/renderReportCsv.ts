@@ -1,12 +1,13 @@
 // The trip report for a French spreadsheet: BOM, semicolons and decimal commas.
 
-import { createVatAllocator, formatCents, type Charge } from '@voiela/shared';
+import { formatCents } from '@voiela/shared';
 import { stringify } from 'csv-stringify/sync';
 import {
   formatChargeCategory,
   formatChargeTime,
   NOT_AN_INVOICE_NOTICE,
 } from './frenchFormats';
+import { groupLinesByTag } from './groupLinesByTag';
 import type { ReportData } from './types';
 
 const HEADER = [
@@ -30,23 +31,13 @@ function formatDecimal(cents: number): string {
   return formatCents(cents, 'fr').replace(/[\s€]/g, '');
 }
 
-/** Allocates tag by tag, as the PDF does, so that a line has the same VAT in both. */
-function allocateChargeVat({
-  buyer,
-  charges,
-}: ReportData): Map<Charge, number> {
-  const allocateVat = createVatAllocator();
-  return new Map(
-    buyer.tags
-      .flatMap(tag => charges.filter(charge => charge.tagId === tag.id))
-      .map(charge => [charge, allocateVat(charge.amountCents)])
-  );
-}
-
-export function renderReportCsv(report: ReportData): string {
-  const { buyer, charges } = report;
+export function renderReportCsv({ buyer, charges }: ReportData): string {
   const tagById = new Map(buyer.tags.map(tag => [tag.id, tag]));
-  const vatCentsByCharge = allocateChargeVat(report);
+  const vatCentsByCharge = new Map(
+    groupLinesByTag(buyer.tags, charges)
+      .flatMap(section => section.entries)
+      .map(({ line, vatCents }) => [line, vatCents])
+  );
   const rows = charges.map(charge => {
     const tag = tagById.get(charge.tagId);
     const vatCents = vatCentsByCharge.get(charge) ?? 0;

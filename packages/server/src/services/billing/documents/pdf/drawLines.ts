@@ -1,10 +1,7 @@
 // The table of lines: one section per tag, over as many pages as needed.
 
-import {
-  createVatAllocator,
-  formatCents,
-  sumAmountCents,
-} from '@voiela/shared';
+import { formatCents, sumAmountCents } from '@voiela/shared';
+import { groupLinesByTag } from '../groupLinesByTag';
 import type { DocumentData, DocumentLine } from '../types';
 import {
   applyStyle,
@@ -97,22 +94,21 @@ export function drawLines(
   { buyer }: DocumentData,
   lines: DocumentLine[]
 ): void {
-  const allocateVat = createVatAllocator();
-  for (const tag of buyer.tags) {
-    const tagLines = lines.filter(line => line.tagId === tag.id);
-    if (tagLines.length === 0) continue;
-
+  for (const { tag, entries } of groupLinesByTag(buyer.tags, lines)) {
     const title = `Badge ${tag.number} · ${tag.plate}`;
     ensureSpace(pdf, SECTION_HEADER_HEIGHT + 4 * ROW_HEIGHT);
     drawSectionHeader(pdf, title);
-    for (const line of tagLines) {
+    for (const { line, vatCents } of entries) {
       const height = measureRowHeight(pdf, line);
       // The extra row keeps the subtotal on the page of the last line.
       if (ensureSpace(pdf, height + ROW_HEIGHT)) {
         drawSectionHeader(pdf, `${title} (suite)`);
       }
-      drawRow(pdf, line, allocateVat(line.amountCents), height);
+      drawRow(pdf, line, vatCents, height);
     }
-    drawSubtotal(pdf, tagLines);
+    drawSubtotal(
+      pdf,
+      entries.map(entry => entry.line)
+    );
   }
 }
