@@ -7,7 +7,7 @@ import {
   tryAcquireSharedBillingLock,
 } from './billingMonths';
 import { getCharge } from './charges';
-import { issueCreditNote, lockCreditNotes } from './creditNotes';
+import { issueChargeCreditNote, lockCreditNotes } from './creditNotes';
 import { recordParkingCharge, type ClosedStay } from './recordParkingCharge';
 
 const REPLACEMENT_ID_SUFFIX = '-R';
@@ -53,11 +53,8 @@ export async function correctParkingCharge(
   if (!charge.invoice) {
     await updatePendingCharge(trx, stay);
   } else if (stay.amountCents < charge.amountCents) {
-    await issueCreditNote(trx, {
+    await issueChargeCreditNote(trx, charge, {
       invoiceId: charge.invoice.id,
-      chargeId: charge.id,
-      chargeKind: charge.kind,
-      totalCents: charge.amountCents,
       issuedAt: toParisDate(now),
       reason: CREDIT_NOTE_REASON,
     });

@@ -5,7 +5,7 @@ import { InputError } from '../imports/errors';
 import type { Counts } from '../imports/reporter';
 import { lockOpenMonths } from './billingMonths';
 import { getCharge } from './charges';
-import { issueCreditNote, lockCreditNotes } from './creditNotes';
+import { issueChargeCreditNote, lockCreditNotes } from './creditNotes';
 
 async function getChargeOfAnyUser(db: Database, id: string): Promise<Charge> {
   const [holder, otherHolder] = await db
@@ -50,11 +50,8 @@ export function creditCharge(
       throw new InputError(`Charge "${chargeId}" has an amount of 0.`);
     }
 
-    const { number } = await issueCreditNote(trx, {
+    const { number } = await issueChargeCreditNote(trx, charge, {
       invoiceId: charge.invoice.id,
-      chargeId: charge.id,
-      chargeKind: charge.kind,
-      totalCents: charge.amountCents,
       issuedAt: toParisDate(getCurrentTime()),
       reason,
     });

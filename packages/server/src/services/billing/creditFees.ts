@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import { InputError } from '../imports/errors';
 import type { Counts } from '../imports/reporter';
 import { issueCreditNote, lockCreditNotes } from './creditNotes';
+import { getInvoiceByNumber } from './invoices';
 
 interface FeeCreditOptions {
   tagNumber?: string;
@@ -17,13 +18,7 @@ export function creditFees(
 ): Promise<Counts> {
   return db.transaction().execute(async (trx): Promise<Counts> => {
     await lockCreditNotes(trx);
-    const invoice = await trx
-      .selectFrom('invoices')
-      .select(['id', 'buyer'])
-      .where('sequenceNumber', '=', sequenceNumber)
-      .executeTakeFirstOrThrow(
-        () => new InputError('No invoice has this number.')
-      );
+    const invoice = await getInvoiceByNumber(trx, sequenceNumber);
     const tagIds = invoice.buyer.tags
       .filter(tag => !tagNumber || tag.number === tagNumber)
       .map(tag => tag.id);

@@ -1,5 +1,6 @@
 import {
   buildCreditNoteLink,
+  type Charge,
   type ChargeKind,
   type DocumentLink,
 } from '@voiela/shared';
@@ -42,4 +43,18 @@ export async function issueCreditNote(
     .where('id', '=', fields.invoiceId)
     .execute();
   return buildCreditNoteLink(id, sequenceNumber);
+}
+
+/** Credits the whole of `charge`, which is on the invoice `fields.invoiceId`. */
+export function issueChargeCreditNote(
+  trx: Database,
+  charge: Charge,
+  fields: Pick<CreditNoteFields, 'invoiceId' | 'issuedAt' | 'reason'>
+): Promise<DocumentLink> {
+  return issueCreditNote(trx, {
+    ...fields,
+    chargeId: charge.id,
+    chargeKind: charge.kind,
+    totalCents: charge.amountCents,
+  });
 }

@@ -8,7 +8,12 @@ import { readBatches } from '../../db/readBatches';
 import { InputError } from '../imports/errors';
 import { loadCreditNote, loadInvoice } from './documents/loadDocuments';
 import type { DocumentData } from './documents/types';
-import { BALANCE_CENTS_SQL, selectInvoices, toInvoice } from './invoices';
+import {
+  BALANCE_CENTS_SQL,
+  getInvoiceByNumber,
+  selectInvoices,
+  toInvoice,
+} from './invoices';
 import type { DocumentNumber } from './parseDocumentNumber';
 
 export interface InvoiceFilter {
@@ -55,13 +60,7 @@ export async function loadDocumentByNumber(
   { kind, sequenceNumber }: DocumentNumber
 ): Promise<DocumentData> {
   if (kind === 'invoice') {
-    const { id, userId } = await db
-      .selectFrom('invoices')
-      .select(['id', 'userId'])
-      .where('sequenceNumber', '=', sequenceNumber)
-      .executeTakeFirstOrThrow(
-        () => new InputError('No invoice has this number.')
-      );
+    const { id, userId } = await getInvoiceByNumber(db, sequenceNumber);
     return loadInvoice(db, userId, id);
   }
   const { id, userId } = await db

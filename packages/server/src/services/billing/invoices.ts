@@ -12,6 +12,7 @@ import { sql, type InferResult } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { createPreparedQuery } from '../../db/preparedQuery';
+import { InputError } from '../imports/errors';
 
 export const BALANCE_CENTS_SQL = sql<number>`
   invoices.total_cents - invoices.paid_cents - invoices.credited_cents`;
@@ -23,6 +24,17 @@ export function selectInvoices(db: Database) {
     .select(['invoices.id', 'sequenceNumber', 'periodMonth'])
     .select(['issuedAt', 'dueAt', 'totalCents', 'creditedCents'])
     .select(BALANCE_CENTS_SQL.as('balanceCents'));
+}
+
+/** Throws InputError for an unknown `sequenceNumber`. */
+export function getInvoiceByNumber(db: Database, sequenceNumber: number) {
+  return db
+    .selectFrom('invoices')
+    .select(['id', 'userId', 'buyer', BALANCE_CENTS_SQL.as('balanceCents')])
+    .where('sequenceNumber', '=', sequenceNumber)
+    .executeTakeFirstOrThrow(
+      () => new InputError('No invoice has this number.')
+    );
 }
 
 type InvoiceRow = InferResult<ReturnType<typeof selectInvoices>>[number];

@@ -6,7 +6,7 @@ import { parseDate } from '../imports/parseDates';
 import { parseEuroCents, parseText } from '../imports/parseValues';
 import { readCsv } from '../imports/readCsv';
 import type { Counts, Reporter } from '../imports/reporter';
-import { BALANCE_CENTS_SQL } from './invoices';
+import { getInvoiceByNumber } from './invoices';
 import { mergePayments, type PaymentRow } from './mergePayments';
 import { parseInvoiceNumber } from './parseDocumentNumber';
 
@@ -67,18 +67,8 @@ export function recordPayment(
   options: Partial<Omit<Payment, 'sequenceNumber'>>
 ): Promise<Counts> {
   return runBulkTransaction(pool, PAYMENTS_LOCK_NAME, async transaction => {
-    const { balanceCents, recordedDate } = await transaction.db
-      .selectFrom('invoices')
-      .leftJoin('payments', join =>
-        join
-          .onRef('invoiceId', '=', 'id')
-          .on('reference', '=', options.reference ?? null)
-      )
-      .select([BALANCE_CENTS_SQL.as('balanceCents'), 'paidAt as recordedDate'])
-      .where('sequenceNumber', '=', sequenceNumber)
-      .executeTakeFirstOrThrow(
-        () => new InputError('No invoice has this number.')
-      );
+    const { db } = transaction;
+    const { id, balanceCents } = await getInvoiceByNumber(db, sequenceNumber);
     if (options.amountCents === undefined && balanceCents <= 0) {
       return { 'payments recorded': 0, 'already paid': 1 };
     }
@@ -86,7 +76,13 @@ export function recordPayment(
     const today = toParisDate(getCurrentTime());
     const { amountCents = balanceCents, reference } = options;
     // A repeat on a later day is the same payment.
-    const paidAt = options.paidAt ?? recordedDate ?? today;
+    const recordedPayment = await db
+      .selectFrom('payments')
+      .select('paidAt')
+      .where('invoiceId', '=', id)
+      .where('reference', '=', reference ?? null)
+      .executeTakeFirst();
+    const paidAt = options.paidAt ?? recordedPayment?.paidAt ?? today;
     const payment = { sequenceNumber, paidAt, amountCents, reference };
     return mergePayments(transaction, [buildPaymentRow(1, payment, today)], {
       reportProgress() {},
