@@ -19,9 +19,12 @@ export interface ChargePoint extends Coordinates {
   networkKey: string;
   /** Alphanumeric. Links the point to its status; null if it has none. */
   id: string | null;
-  /** Of a source's points with one key, the greatest `revision` holds. */
+  /** Of a source's points with one key, the latest holds. */
   uniqueKey: string | null;
-  revision: string;
+  /** The point's last update, as an ISO date or time; empty if unknown. */
+  updatedAt: string;
+  /** The time of the publisher's file, which breaks a tie on `updatedAt`. */
+  publishedAt: string;
   siteName: string;
   address: string;
   brand: string;

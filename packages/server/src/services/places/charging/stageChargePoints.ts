@@ -16,14 +16,14 @@ async function* buildPointRows(
   points: AsyncIterable<ChargePoint>
 ): AsyncGenerator<CopyRow> {
   for await (const point of points) {
-    const { source, networkKey, lat, lng, uniqueKey, revision } = point;
+    const { source, networkKey, lat, lng, uniqueKey } = point;
     yield [
       source,
       networkKey,
       lat,
       lng,
       uniqueKey,
-      revision,
+      `${point.updatedAt} ${point.publishedAt}`,
       JSON.stringify(point),
     ];
   }

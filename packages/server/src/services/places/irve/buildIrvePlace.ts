@@ -31,10 +31,11 @@ function limitOutletPowers(points: ChargePoint[]): ChargePoint[] {
 
 /** Returns the latest date_maj in days since 1970, or 0 if there is none. */
 function findLastUpdateDay(points: ChargePoint[]): number {
-  return points.reduce((lastDay, { revision }) => {
-    const [date = ''] = revision.split(' ');
-    return Math.max(lastDay, Date.parse(date) / DAY_MS || 0);
-  }, 0);
+  return points.reduce(
+    (lastDay, { updatedAt }) =>
+      Math.max(lastDay, Date.parse(updatedAt) / DAY_MS || 0),
+    0
+  );
 }
 
 export function buildIrvePlace({ anchor, points }: Spot): PlaceInput {

@@ -70,14 +70,9 @@ function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
   return connectors.map(connector => ({ connector, powerKw }));
 }
 
-/** The consolidated file's last_modified orders rows of one date_maj. */
-function parseRevision(row: IrveRow): string {
-  // The date only orders repeated points, so a year such as 0023 rejects no row.
-  const date =
-    row.parseOptional('date_maj', text =>
-      ISO_DATE_PATTERN.test(text) ? text : parseDate(text)
-    ) ?? '';
-  return `${date} ${row.getText('last_modified')}`;
+/** The date only orders repeated points, so a year such as 0023 rejects no row. */
+function parseUpdateDate(text: string): string {
+  return ISO_DATE_PATTERN.test(text) ? text : parseDate(text);
 }
 
 export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
@@ -97,7 +92,8 @@ export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
     networkKey: buildNameKey(brand),
     id,
     uniqueKey: id,
-    revision: parseRevision(row),
+    updatedAt: row.parseOptional('date_maj', parseUpdateDate) ?? '',
+    publishedAt: row.getText('last_modified'),
     lat,
     lng,
     siteName: cleanText(row.getText('nom_station')),
