@@ -8,6 +8,7 @@ import * as parking from './006_parking';
 import * as reservations from './007_reservations';
 import * as support from './008_support';
 import * as jobs from './009_jobs';
+import * as streetScanKeys from './010_street_scan_keys';
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007_reservations': reservations,
   '008_support': support,
   '009_jobs': jobs,
+  '010_street_scan_keys': streetScanKeys,
 };

@@ -9,6 +9,14 @@ import {
 
 const LYON = { lat: 45.764, lng: 4.8357 };
 const LILLE = { lat: 50.633, lng: 3.066 };
+const LE_MANS = { lat: 48.004, lng: 0.197 };
+const IN_LE_MANS = {
+  code_insee: '72181',
+  code_postal: '72000',
+  nom_commune: 'Le Mans',
+  lat: LE_MANS.lat,
+  lon: LE_MANS.lng,
+};
 const IN_LILLE = {
   code_insee: '59350',
   code_postal: '59000',
@@ -21,12 +29,17 @@ const IN_LILLE = {
 const FILLER_ROWS = Array.from({ length: 100 }, (_item, index) =>
   buildBanRow({ nom_voie: `Rue du Lot ${index + 100}` })
 );
+// Each has its own house number, from 1 to 50.
+const SIMILAR_ROWS = Array.from({ length: 50 }, (_item, index) =>
+  buildBanRow({ nom_voie: `Allée du Parc ${index + 101}`, numero: index + 1 })
+);
 
 const server = await startSuiteServer();
 await server.runImport(
   'addresses',
   formatCsv([
     ...FILLER_ROWS,
+    ...SIMILAR_ROWS,
     buildBanRow(),
     buildBanRow({ rep: 'bis', lat: 45.7556 }),
     buildBanRow({ nom_voie: 'Avenue Jean Jaurès' }),
@@ -34,6 +47,8 @@ await server.runImport(
     buildBanRow({ nom_voie: 'Rue Sainte-Hélène' }),
     buildBanRow({ nom_voie: 'Rue du 8 Mai 1945' }),
     buildBanRow({ nom_voie: 'Rue de la Charité' }),
+    buildBanRow({ ...IN_LE_MANS, nom_voie: 'Rue Le Corbusier' }),
+    buildBanRow({ ...IN_LE_MANS, nom_voie: 'Rue du Lot 300' }),
     buildBanRow(IN_LILLE),
     buildBanRow({ ...IN_LILLE, nom_voie: 'Rue de Paris' }),
     buildBanRow({ ...IN_LILLE, nom_voie: 'Rue de Lyon' }),
@@ -203,6 +218,23 @@ describe('streets', () => {
     expect(await requestFirstLabel('rue victor hugo', LILLE)).toContain(
       'Lille'
     );
+  });
+
+  test('the nearest of over 100 matches comes first', async () => {
+    expect(await requestFirstLabel('rue du lot', LE_MANS)).toBe(
+      'Rue du Lot 300, 72000 Le Mans'
+    );
+  });
+
+  test('of 50 matches, the one with the house number comes first', async () => {
+    expect(await requestFirstLabel('50 allee du parc')).toBe(
+      '50 Allée du Parc 150, 69002 Lyon'
+    );
+  });
+
+  test("a town's article does not match its streets", async () => {
+    const results = await requestResults('le mans');
+    expect(results.filter(result => result.kind !== 'town')).toEqual([]);
   });
 
   test("a typed town outweighs the user's position", async () => {

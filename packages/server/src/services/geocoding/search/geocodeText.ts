@@ -15,6 +15,7 @@ import {
   searchTowns,
   searchTrailingTown,
 } from './searchTowns';
+import { removeCorrections } from './textQueries';
 
 const MAX_RESULT_COUNT = 10;
 const SAME_TOWN_DISTANCE_M = 10_000;
@@ -53,17 +54,20 @@ async function searchIndexes(
   const { words, houseNumber } = parseSearchText(text);
   const tokens = await resolveTokens(db, words);
   const strictTokens = tokens.map(token =>
-    token.isKnown ? { ...token, corrections: [] } : token
+    token.isKnown ? removeCorrections(token) : token
   );
   const resultLists = await Promise.all([
     searchTowns(db, tokens, origin),
     searchStreets(db, strictTokens, houseNumber, origin),
   ]);
   const strictResults = resultLists.flat();
+  const hasUntriedCorrections = tokens.some(
+    token => token.isKnown && token.corrections.length > 0
+  );
   const results =
-    strictResults.length > 0
-      ? strictResults
-      : await searchStreets(db, tokens, houseNumber, origin);
+    strictResults.length === 0 && hasUntriedCorrections
+      ? await searchStreets(db, tokens, houseNumber, origin)
+      : strictResults;
   return { words, tokens, results };
 }
 

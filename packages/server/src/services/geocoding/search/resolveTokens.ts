@@ -21,6 +21,8 @@ export interface Token {
   forms: string[];
   /** False if no indexed word matches it as typed. */
   isKnown: boolean;
+  /** At most this many streets match it as typed. */
+  streetCount: number;
   /** True for the last word, which may be half typed. */
   isPrefix: boolean;
   /** True for a prefix that occurs in a large share of all streets. */
@@ -29,6 +31,8 @@ export interface Token {
   isFrequentWord: boolean;
   /** The index words one typo away. */
   corrections: string[];
+  /** At most this many streets match one of `corrections`. */
+  correctedStreetCount: number;
 }
 
 /** Lists each deletion, transposition, substitution and insertion. */
@@ -84,6 +88,8 @@ export async function resolveTokens(
   const isFrequentWord =
     !isStopWord(lastWord) &&
     (streetCounts.get(lastWord) ?? 0) >= MIN_BROAD_PREFIX_STREET_COUNT;
+  const countStreets = (indexWords: string[]) =>
+    indexWords.reduce((sum, word) => sum + (streetCounts.get(word) ?? 0), 0);
 
   return spellings.map(({ text, forms, edits }, index) => {
     const isPrefix = index === words.length - 1;
@@ -91,16 +97,19 @@ export async function resolveTokens(
       ...edits.filter(edit => streetCounts.has(edit)),
       ...(isPrefix ? correctedCompletions : []),
     ]);
+    const completedStreetCount = isPrefix ? (prefixStreetCount ?? 0) : 0;
     return {
       text,
       forms,
       isKnown:
         forms.some(form => streetCounts.has(form)) ||
         (isPrefix && prefixStreetCount !== null),
+      streetCount: countStreets(forms) + completedStreetCount,
       isPrefix,
       isBroadPrefix: isPrefix && isBroad,
       isFrequentWord: isPrefix && isFrequentWord,
       corrections: [...corrections],
+      correctedStreetCount: countStreets([...corrections]),
     };
   });
 }

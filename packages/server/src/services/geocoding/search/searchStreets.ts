@@ -1,6 +1,6 @@
 import type { Coordinates } from '@voiela/shared';
 import type { Database } from '../../../db/database';
-import { isNumeric } from '../words';
+import { isNumeric, isStopWord } from '../words';
 import {
   findStreetCandidates,
   type StreetCandidate,
@@ -24,6 +24,10 @@ interface StreetMatch extends Omit<ScoredResult, 'score'> {
   cost: number;
 }
 
+function isWholeArticle({ text, isPrefix }: Token): boolean {
+  return isStopWord(text) && !isPrefix;
+}
+
 /** Tries each split of `tokens` into a street and a town, in either order. */
 function matchStreet(
   street: StreetCandidate,
@@ -37,6 +41,8 @@ function matchStreet(
     nameTokens: Token[],
     townTokens: Token[]
   ): StreetMatch | null => {
+    // The "le" of "le mans" does not designate a street of Le Mans.
+    if (nameTokens.every(isWholeArticle)) return null;
     const nameMatch = matchNames(nameTokens, names);
     if (!nameMatch) return null;
     const townMatch =

@@ -97,7 +97,7 @@ export async function searchTowns(
 ): Promise<ScoredResult[]> {
   const queries = new Set([
     buildWholeNameQuery(tokens),
-    ...buildTownQuery(removeCorrections(tokens)),
+    ...buildTownQuery(tokens.map(removeCorrections)),
     ...buildTownQuery(tokens),
   ]);
   const towns = await findCandidates(db, [...queries], origin);
@@ -112,7 +112,7 @@ export async function searchTrailingTown(
   tokens: Token[],
   origin: Coordinates | null
 ): Promise<ScoredResult[]> {
-  const literalTokens = removeCorrections(tokens);
+  const literalTokens = tokens.map(removeCorrections);
   const suffixes = tokens.map((_token, index) => literalTokens.slice(index));
   const queries = suffixes.map(buildWholeNameQuery);
   const towns = await findCandidates(db, queries, origin);

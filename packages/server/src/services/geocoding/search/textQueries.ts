@@ -52,6 +52,6 @@ export function listRequiredTokens(tokens: Token[]): Token[] {
   return tokens.filter(token => !isOptionalToken(token));
 }
 
-export function removeCorrections(tokens: Token[]): Token[] {
-  return tokens.map(token => ({ ...token, corrections: [] }));
+export function removeCorrections(token: Token): Token {
+  return { ...token, corrections: [], correctedStreetCount: 0 };
 }
