@@ -44,14 +44,15 @@ export async function swapStagedPlaces(db: Database): Promise<Counts> {
       update places set (${columns}) = (${qualifyColumns('staged')})
       from staged_places as staged where staged.id = places.id`
   );
-  // Sorted by grid cell, so that neighbouring places share heap pages.
+  // Grouped by grid cell, so that neighbouring places share heap pages. The
+  // cells are shuffled, because sorted positions double a GiST index's size.
   const added = await countAffectedRows(
     db,
     sql`
       insert into places (${columns})
       select ${columns} from staged_places as staged
       where not exists (select from places where id = staged.id)
-      order by kind, floor(lat * 4), floor(lng * 4), lat`
+      order by kind, hashtext(floor(lat * 20) || ',' || floor(lng * 20)), id`
   );
   if (added + removed >= MIN_ROWS_FOR_ANALYZE) {
     await sql`analyze places (id, kind, source, is_duplicate)`.execute(db);
