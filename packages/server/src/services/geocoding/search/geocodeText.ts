@@ -5,9 +5,10 @@ import {
   type GeocodeResult,
 } from '@voiela/shared';
 import type { Database } from '../../../db/database';
+import { isStopWord } from '../words';
 import { parseSearchText } from './parseSearchText';
 import type { ScoredResult } from './ranking';
-import { resolveTokens } from './resolveTokens';
+import { resolveTokens, type Token } from './resolveTokens';
 import { restoreMissingSpace } from './restoreMissingSpace';
 import { searchStreets } from './searchStreets';
 import {
@@ -45,6 +46,14 @@ function selectBestResults(candidates: ScoredResult[]): GeocodeResult[] {
   return results;
 }
 
+/** "Nice France" is a town, although it also matches Nice's Rue de France. */
+function removeCountry(tokens: Token[]): Token[] {
+  const [previousToken, lastToken] = tokens.slice(-2);
+  const hasCountry =
+    lastToken?.text === 'france' && !isStopWord(previousToken?.text ?? '');
+  return hasCountry ? tokens.slice(0, -1) : tokens;
+}
+
 /** Correcting every word of a street is slow, so known words come last. */
 async function searchIndexes(
   db: Database,
@@ -57,7 +66,7 @@ async function searchIndexes(
     token.isKnown ? removeCorrections(token) : token
   );
   const resultLists = await Promise.all([
-    searchTowns(db, tokens, origin),
+    searchTowns(db, removeCountry(tokens), origin),
     searchStreets(db, strictTokens, houseNumber, origin),
   ]);
   const strictResults = resultLists.flat();

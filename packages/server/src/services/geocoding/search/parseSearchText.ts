@@ -4,9 +4,12 @@ import { isStopWord, splitText } from '../words';
 
 const MAX_WORD_COUNT = 20;
 const COUNTRY_PATTERN = /(,\s*france|(?<!\bde)[\s,]+belgi(que|um|[eë]))\s*$/i;
-/** A postal routing suffix or a Belgian box number: "cedex 3", "bte 2". */
-const MAILBOX_PATTERN =
-  /\bcedex\b( \d{1,2}\b)?|(?<=\d[a-z]?)[\s,]*(\/|\b(bte|bo[iî]te|bus)\b\.?)\s*[a-z]?\d{0,3}\b/gi;
+const CEDEX_PATTERN = /\bcedex\b( \d{1,2}\b)?/gi;
+/** "bte 2", "bus 0101", "bte RDC". Four digits count only before a postcode, or after a 0. */
+const BOX_NUMBER_PATTERN =
+  /(?<=\d[a-z]?)[\s,]*(\/|\b(bte|bo[iî]te|bus)\b\.?)\s*(rdc|rch|glv|0\d{3}|\d{4}(?=[\s,]+\d{4})|[a-z]?\d{0,3})\b/gi;
+/** The "-14" of "12-14". */
+const RANGE_END_PATTERN = /(?<=\b\d{1,3}) ?[-–] ?\d{1,3}\b/g;
 const HOUSE_NUMBER_PATTERN = /^(\d{1,4})(bis|ter|quater|quinquies|[a-z])?$/;
 /** A separate "r", "l" or "d" is more often "rue" or an article. */
 const SEPARATE_SUFFIX_PATTERN =
@@ -54,7 +57,9 @@ function findHouseNumber(words: string[]): HouseNumber | null {
 export function parseSearchText(text: string): SearchText {
   const addressText = text
     .replace(COUNTRY_PATTERN, '')
-    .replace(MAILBOX_PATTERN, ' ');
+    .replace(CEDEX_PATTERN, ' ')
+    .replace(BOX_NUMBER_PATTERN, ' ')
+    .replace(RANGE_END_PATTERN, '');
   const words = splitText(
     splitText(addressText).join(' ').replace(SEPARATE_SUFFIX_PATTERN, '$1$2')
   ).slice(0, MAX_WORD_COUNT);

@@ -1,5 +1,6 @@
 import { BELGIAN_CITIES } from './belgianCities';
 import { buildAliases, type GeoNamesPlace } from './geoNames';
+import { MISSING_BRUSSELS_TOWNS } from './missingBrusselsTowns';
 import type { Town } from './town';
 
 const PROVINCE_NAMES: Record<string, string> = {
@@ -18,7 +19,7 @@ const PROVINCE_NAMES: Record<string, string> = {
 /** `places` is sorted by population; a municipality's first place represents it. */
 export function buildBelgianTowns(places: GeoNamesPlace[]): Town[] {
   const seenCodes = new Set<string>();
-  return places.map(place => {
+  const towns = places.map((place): Town => {
     const code = place.municipalityCode;
     const isMainPlace = code !== '' && !seenCodes.has(code);
     seenCodes.add(code);
@@ -39,4 +40,5 @@ export function buildBelgianTowns(places: GeoNamesPlace[]): Town[] {
       lng: place.lng,
     };
   });
+  return [...towns, ...MISSING_BRUSSELS_TOWNS];
 }
