@@ -15,6 +15,15 @@ const CHIP_BY_KIND = {
   fuel: 'Carburant',
   car_wash: 'Lavage',
 };
+const EV_TARIFF = {
+  currency: 'CHF',
+  perKwhMilli: 595,
+  perChargingHourMilli: null,
+  perIdleHourMilli: null,
+  perSessionMilli: null,
+  includesVat: true,
+  isStartingPrice: false,
+};
 
 async function findPlaceRow(kind, overrides = {}) {
   app.server.places.addPlace(kind, overrides);
@@ -44,23 +53,40 @@ test('a grade that is out of stock is marked', async () => {
   expect(screen.getByText('En rupture de stock')).toBeVisible();
 });
 
-test('a charging tariff keeps its currency', async () => {
+test('an idle fee states its delay', async () => {
   const evTariff = {
-    currency: 'CHF',
-    perKwhMilli: 595,
-    perChargingHourMilli: null,
-    perIdleHourMilli: null,
-    perSessionMilli: null,
-    includesVat: true,
-    isStartingPrice: false,
+    ...EV_TARIFF,
+    perIdleHourMilli: 6000,
+    idleFeeDelayMin: 15,
   };
   await openPlace('ev', { details: { evTariff } });
+  expect(screen.getByText(/^Au-delà de 15\smin de session$/)).toBeVisible();
+});
+
+test('a charging tariff keeps its currency', async () => {
+  await openPlace('ev', { details: { evTariff: EV_TARIFF } });
   expect(screen.getByText(/^0,595\sCHF$/)).toBeVisible();
 });
 
 test('a charger status under an hour old is shown', async () => {
   await openPlace('ev', { availability: buildAvailability(30) });
   expect(screen.getByText(/1 point libre sur 2, à/)).toBeVisible();
+});
+
+test('a partly reported station gives a minimum of free points', async () => {
+  await openPlace('ev', {
+    details: { evPoints: 5 },
+    availability: buildAvailability(30),
+  });
+  expect(screen.getByText(/^Au moins 1 point libre, à/)).toBeVisible();
+});
+
+test('a partly reported station is not shown as full', async () => {
+  await openPlace('ev', {
+    details: { evPoints: 5 },
+    availability: { ...buildAvailability(30), availablePoints: 0 },
+  });
+  expect(screen.queryByText(/point libre/)).toBeNull();
 });
 
 test('a charger status over an hour old is hidden', async () => {

@@ -58,7 +58,7 @@ export function formatHeight(heightCm: number, language: Language): string {
   );
 }
 
-/** Returns undefined without a status under an hour old. */
+/** Returns undefined unless statuses under an hour old tell whether a point is free. */
 export function getAvailabilityStatus(
   place: EvPlace,
   { t, now }: PlaceFormatContext
@@ -66,6 +66,10 @@ export function getAvailabilityStatus(
   const availability = getFreshAvailability(place, now);
   if (!availability) return undefined;
   const { availablePoints: count, reportingPoints: total } = availability;
+  if (total < place.details.evPoints) {
+    const label = t('places.ev.availableAtLeast', { count });
+    return count > 0 ? { label, tone: 'success' } : undefined;
+  }
   return {
     label: t('places.ev.available', { count, total }),
     tone: count > 0 ? 'success' : 'error',

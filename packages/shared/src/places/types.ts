@@ -49,6 +49,10 @@ export interface EvTariff {
   /** Charged while plugged in and not charging. */
   perIdleHourMilli: number | null;
   perSessionMilli: number | null;
+  /** The session minutes before `perChargingHourMilli` applies, if any. */
+  chargingFeeDelayMin?: number;
+  /** The session minutes before `perIdleHourMilli` applies, if any. */
+  idleFeeDelayMin?: number;
   includesVat: boolean;
   /** The price varies by connector or time; the amounts are the lowest. */
   isStartingPrice: boolean;

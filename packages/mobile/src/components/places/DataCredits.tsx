@@ -14,14 +14,14 @@ export default function DataCredits({ kind }: DataCreditsProps) {
   const { t } = useTranslation();
   const sources = DATA_CREDITS.filter(({ placeKinds }) =>
     placeKinds.includes(kind)
-  )
-    .map(({ publisher, license }) => `${publisher} (${license})`)
-    .join(', ');
-  if (sources === '') return null;
+  ).map(({ publisher, license }) => `${publisher} (${license})`);
+  // OCPI locations come from their own networks, under no open licence.
+  if (kind === 'ev') sources.push(t('places.ev.networks'));
+  if (sources.length === 0) return null;
 
   return (
     <AppText variant="caption" color="secondary" style={styles.credits}>
-      {t('places.credits', { sources })}
+      {t('places.credits', { sources: sources.join(', ') })}
     </AppText>
   );
 }

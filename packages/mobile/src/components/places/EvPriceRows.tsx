@@ -25,7 +25,7 @@ export default function EvPriceRows({
   details: { isFree, evTariff, evPrice },
 }: EvPriceRowsProps) {
   const { t } = useTranslation();
-  const { language } = useFormatters();
+  const { language, formatDuration } = useFormatters();
   if (isFree) return <ListRow title={t('places.free')} />;
   if (evPrice && WEB_URL_PATTERN.test(evPrice)) {
     return (
@@ -43,14 +43,24 @@ export default function EvPriceRows({
     evTariff.isStartingPrice && t('places.ev.startingPrice'),
     !evTariff.includesVat && t('places.ev.excludingVat'),
   ];
+  const delayMinByComponent = {
+    perKwhMilli: undefined,
+    perChargingHourMilli: evTariff.chargingFeeDelayMin,
+    perSessionMilli: undefined,
+    perIdleHourMilli: evTariff.idleFeeDelayMin,
+  };
   return TARIFF_COMPONENTS.map(component => {
     const amountMilli = evTariff[component];
     if (amountMilli === null) return null;
+    const delayMin = delayMinByComponent[component];
+    const delayNote =
+      delayMin &&
+      t('places.ev.feeDelay', { duration: formatDuration(delayMin) });
     return (
       <ListRow
         key={component}
         title={t(`places.ev.tariff.${component}`)}
-        subtitle={notes.filter(Boolean).join(' · ')}
+        subtitle={[delayNote, ...notes].filter(Boolean).join(' · ')}
         amount={formatTariffAmount(amountMilli, evTariff.currency, language)}
       />
     );

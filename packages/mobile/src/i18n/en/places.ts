@@ -73,6 +73,8 @@ export const places = {
     pointCount_other: '{{count}} points',
     available_one: '{{count}} of {{total}} available',
     available_other: '{{count}} of {{total}} available',
+    availableAtLeast_one: 'At least {{count}} available',
+    availableAtLeast_other: 'At least {{count}} available',
     statusAt: '{{status}}, as of {{time}}',
     connectors: 'Connectors',
     connectorsUnknown: 'Connector type not published',
@@ -80,6 +82,8 @@ export const places = {
     price: 'Charging cost',
     priceOnWebsite: 'See the network’s prices',
     startingPrice: 'Lowest price',
+    feeDelay: 'After {{duration}} of the session',
+    networks: 'charging networks',
     excludingVat: 'Excluding VAT',
     tariff: {
       perKwhMilli: 'Per kWh',

@@ -75,6 +75,8 @@ export const places = {
     pointCount_other: '{{count}} points',
     available_one: '{{count}} point libre sur {{total}}',
     available_other: '{{count}} points libres sur {{total}}',
+    availableAtLeast_one: 'Au moins {{count}} point libre',
+    availableAtLeast_other: 'Au moins {{count}} points libres',
     statusAt: '{{status}}, à {{time}}',
     connectors: 'Prises',
     connectorsUnknown: 'Type de prise non publié',
@@ -82,6 +84,8 @@ export const places = {
     price: 'Prix de la recharge',
     priceOnWebsite: 'Voir les tarifs du réseau',
     startingPrice: 'Prix le plus bas',
+    feeDelay: 'Au-delà de {{duration}} de session',
+    networks: 'réseaux de recharge',
     excludingVat: 'Hors TVA',
     tariff: {
       perKwhMilli: 'Par kWh',

@@ -150,7 +150,7 @@ describe('import ev', () => {
     expect((await getOnlyPlace('ev')).details.evPoints).toBe(2);
   });
 
-  test.each(['', '0', 'Inconnu'])(
+  test.each(['', '0', 'Inconnu', 'FR*S61_GA'])(
     'the price "%s" is unknown, not free',
     async tarification => {
       await importPoints({ tarification });

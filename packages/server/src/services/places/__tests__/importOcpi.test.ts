@@ -151,6 +151,19 @@ describe('tariffs', () => {
     expect(evTariff).toMatchObject({ perKwhMilli: 200, isStartingPrice: true });
   });
 
+  test('a fee that starts after a delay states it', async () => {
+    const elements = [
+      {
+        price_components: [{ type: 'TIME', price: 6 }],
+        restrictions: { min_duration: 2700 },
+      },
+    ];
+    const details = await importPricedDetails([buildTariff({}, { elements })]);
+
+    expect(details.evTariff?.chargingFeeDelayMin).toBe(45);
+    expect(details.evPrice).toContain('/h, au-delà de 45\u00a0min de session');
+  });
+
   test('a tariff id belongs to its party', async () => {
     const party = { country_code: 'FR', party_id: 'WAT' };
     const { evTariff } = await importPricedDetails(

@@ -49,6 +49,7 @@ describe('parseHeightCm', () => {
           metres,
           `${metres.replace('.', ',')} m`,
           `Hauteur maximale ${metres.replace('.', 'm')}`,
+          `HAUTEUR MAXIMALE ${metres}M - 3T`,
         ];
         expect(notations.map(parseHeightCm)).toEqual(
           notations.map(() => heightCm)

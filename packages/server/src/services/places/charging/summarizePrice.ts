@@ -4,13 +4,23 @@ import type { ChargePoint } from './chargePoint';
 
 const MAX_PRICE_TEXT_COUNT = 3;
 
+function formatDelay(delayMin: number | undefined): string {
+  return delayMin ? `, au-delà de ${delayMin}\u00a0min de session` : '';
+}
+
 function formatTariff(tariff: EvTariff): string {
   const symbol = tariff.currency === 'EUR' ? '€' : tariff.currency;
   const components = [
     [tariff.perKwhMilli, '/kWh'],
-    [tariff.perChargingHourMilli, '/h'],
+    [
+      tariff.perChargingHourMilli,
+      `/h${formatDelay(tariff.chargingFeeDelayMin)}`,
+    ],
     [tariff.perSessionMilli, ' par session'],
-    [tariff.perIdleHourMilli, '/h après la charge'],
+    [
+      tariff.perIdleHourMilli,
+      `/h après la charge${formatDelay(tariff.idleFeeDelayMin)}`,
+    ],
   ] as const;
   const amounts = components.flatMap(([amountMilli, unit]) => {
     if (amountMilli === null) return [];

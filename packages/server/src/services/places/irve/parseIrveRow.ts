@@ -48,6 +48,8 @@ const MAX_PRICE_TEXT_LENGTH = 500;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const PRICE_PLACEHOLDER_PATTERN =
   /^(payante?|inconnue?|non (communiqu|renseign|concern)\S*|n\/?[ac]|null|true|false|oui|non|[-0.,/ €]+)$/i;
+/** An operator's internal reference, such as "FR*S61_GA". */
+const TARIFF_ID_PATTERN = /^[A-Z]{2}\*\S+$/;
 
 type IrveRow = CsvRow<
   (typeof REQUIRED_COLUMNS | typeof OPTIONAL_COLUMNS)[number]
@@ -70,6 +72,14 @@ function parseOutlets(row: IrveRow): ChargePoint['outlets'] {
   return connectors.map(connector => ({ connector, powerKw }));
 }
 
+/** Returns an empty string for text that states no price. */
+function parsePriceText(row: IrveRow): string {
+  const text = cleanText(row.getText('tarification'), MAX_PRICE_TEXT_LENGTH);
+  return PRICE_PLACEHOLDER_PATTERN.test(text) || TARIFF_ID_PATTERN.test(text)
+    ? ''
+    : text;
+}
+
 /** The date only orders repeated points, so a year such as 0023 rejects no row. */
 function parseUpdateDate(text: string): string {
   return ISO_DATE_PATTERN.test(text) ? text : parseDate(text);
@@ -82,10 +92,6 @@ export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
     row.getText('nom_enseigne') ||
       row.getText('nom_operateur') ||
       row.getText('nom_amenageur')
-  );
-  const priceText = cleanText(
-    row.getText('tarification'),
-    MAX_PRICE_TEXT_LENGTH
   );
   return {
     source,
@@ -104,7 +110,7 @@ export function parseIrveRow(row: IrveRow, source: string): ChargePoint {
     isAccessRestricted: /r\S{1,2}serv/i.test(row.getText('condition_acces')),
     outlets: parseOutlets(row),
     isFree: parseFlag(row.getText('gratuit')) === true,
-    priceText: PRICE_PLACEHOLDER_PATTERN.test(priceText) ? '' : priceText,
+    priceText: parsePriceText(row),
     tariffs: [],
   };
 }

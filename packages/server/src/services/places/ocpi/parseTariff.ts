@@ -21,6 +21,8 @@ interface PriceComponent {
   vatPercent: number | null;
   /** Applies only at some times, durations, powers or amounts of energy. */
   isConditional: boolean;
+  /** Applies only to a session of at least this many minutes. */
+  delayMin: number;
 }
 
 function isInEffect(start: unknown, end: unknown, now: Date): boolean {
@@ -34,6 +36,7 @@ function parseElement(element: JsonObject, now: Date): PriceComponent[] {
   );
   if (reservation || !isInEffect(start_date, end_date, now)) return [];
   const isConditional = Object.values(conditions).flat().some(Boolean);
+  const delayMin = Math.floor((toNumber(conditions.min_duration) ?? 0) / 60);
   return toArray(element.price_components).map(value => {
     const component = toObject(value);
     const price = toNumber(component.price);
@@ -45,6 +48,7 @@ function parseElement(element: JsonObject, now: Date): PriceComponent[] {
       price,
       vatPercent: toNumber(component.vat),
       isConditional,
+      delayMin,
     };
   });
 }
@@ -59,6 +63,18 @@ function listReachableComponents(
   );
   const lastIndex = candidates.findIndex(component => !component.isConditional);
   return lastIndex === -1 ? candidates : candidates.slice(0, lastIndex + 1);
+}
+
+/** Returns undefined if `dimension` is charged from the start, or never. */
+function findFeeDelayMin(
+  payingComponents: PriceComponent[],
+  dimension: string
+): number | undefined {
+  const [delayMin = 0] = payingComponents
+    .filter(component => component.dimension === dimension)
+    .map(component => component.delayMin)
+    .sort((first, second) => first - second);
+  return delayMin > 0 ? delayMin : undefined;
 }
 
 /** Returns null for a tariff that gives no known price at `now`. */
@@ -104,6 +120,8 @@ export function parseTariff(
     perChargingHourMilli: findLowestMilli('TIME'),
     perIdleHourMilli: findLowestMilli('PARKING_TIME'),
     perSessionMilli: findLowestMilli('FLAT'),
+    chargingFeeDelayMin: findFeeDelayMin(payingComponents, 'TIME'),
+    idleFeeDelayMin: findFeeDelayMin(payingComponents, 'PARKING_TIME'),
     includesVat: isVatInPrice || addsVat,
     isStartingPrice: components.some(
       ({ dimension, isConditional }) =>
