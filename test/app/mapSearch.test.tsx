@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '@voiela/shared';
 import {
@@ -11,14 +12,33 @@ import {
 const app = setUpApp();
 const MARSEILLE = { lat: 43.297, lng: 5.3811 };
 
-function addStation(name, priceMilliEuro, { ageMs = 0, ...overrides } = {}) {
+function addStation(
+  name,
+  priceMilliEuro,
+  { ageMs = 0, grade = 'diesel', ...overrides } = {}
+) {
   const updatedAt = new Date(Date.now() - ageMs).toISOString();
-  const fuelPrices = [{ grade: 'diesel', priceMilliEuro, updatedAt }];
+  const fuelPrices = [{ grade, priceMilliEuro, updatedAt }];
   app.server.places.addPlace('fuel', {
     name,
     details: { fuelPrices },
     ...overrides,
   });
+}
+
+async function storePetrolVehicle() {
+  const vehicle = {
+    id: randomUUID(),
+    name: 'Clio',
+    vehicleClass: 1,
+    fuel: 'petrol',
+    consumptionPer100: 6,
+    isDefault: true,
+  };
+  await app.device.storage.setItem(
+    'vehicles',
+    JSON.stringify({ state: { vehicles: [vehicle] } })
+  );
 }
 
 async function openFuelMap() {
@@ -41,6 +61,33 @@ describe('results', () => {
     await pressByRole('checkbox', 'Moins cher d’abord');
     const [firstRow] = await screen.findAllByTestId('place-row');
     expect(firstRow).toHaveTextContent(/Économe.*1,659/);
+  });
+
+  test('"cheapest first" lists an outdated price last', async () => {
+    addStation('Ancienne', 1500, { ageMs: 8 * DAY_MS });
+    addStation('Récente', 1800, { lat: 45.78 });
+    await openFuelMap();
+    await pressByRole('checkbox', 'Moins cher d’abord');
+    const [firstRow] = await screen.findAllByTestId('place-row');
+    expect(firstRow).toHaveTextContent(/Récente/);
+  });
+
+  test('a petrol vehicle sees SP95 at a station without E10', async () => {
+    await storePetrolVehicle();
+    addStation('Village', 1850, { grade: 'sp95' });
+    addStation('Ville', 1750, { grade: 'e10', lat: 45.78 });
+    await openFuelMap();
+    const [firstRow] = await screen.findAllByTestId('place-row');
+    expect(firstRow).toHaveTextContent(/Village.*1,850.*SP95/);
+  });
+
+  test('"cheapest first" sorts by SP95 where no station sells E10', async () => {
+    await storePetrolVehicle();
+    addStation('Village', 1850, { grade: 'sp95' });
+    await openFuelMap();
+    await screen.findByTestId('place-row');
+    await pressByRole('checkbox', 'Moins cher d’abord');
+    expect(screen.getByRole('checkbox', { name: 'SP95' })).toBeChecked();
   });
 
   test('a price over 7 days old is marked', async () => {

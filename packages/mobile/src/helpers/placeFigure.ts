@@ -23,6 +23,8 @@ import {
 
 export interface FigureContext extends PlaceFormatContext {
   grade: FuelGrade;
+  /** Shown, in this order, for a station that has no price for `grade`. */
+  substituteGrades: FuelGrade[];
   connector?: Connector;
 }
 
@@ -46,9 +48,11 @@ function getFuelFigure(
   { details }: FuelPlace,
   context: FigureContext
 ): PlaceFigure {
-  const { t, grade } = context;
-  const caption = t(`places.grades.${grade}`);
-  const price = findFuelPrice(details, grade);
+  const { t, grade, substituteGrades } = context;
+  const [price] = [grade, ...substituteGrades].flatMap(
+    candidate => findFuelPrice(details, candidate) ?? []
+  );
+  const caption = t(`places.grades.${price?.grade ?? grade}`);
   if (!price) {
     const status: PlaceStatus = details.outOfStockGrades.includes(grade)
       ? {

@@ -1,4 +1,10 @@
-import type { FuelGrade, PlaceKind } from '@voiela/shared';
+import {
+  findFuelPrice,
+  GRADES_BY_FUEL,
+  type FuelGrade,
+  type Place,
+  type PlaceKind,
+} from '@voiela/shared';
 import { useMemo, useState } from 'react';
 import { getPlaceFigure } from '../helpers/placeFigure';
 import {
@@ -20,19 +26,24 @@ const INITIAL_FILTERS: Record<PlaceKind, SearchFilters> = {
   car_wash: {},
 };
 
-const GRADE_BY_VEHICLE_FUEL = {
-  petrol: 'e10',
-  hybrid: 'e10',
-  lpg: 'lpg',
-  diesel: 'diesel',
-  electric: 'diesel',
-} as const;
-
-function useDefaultGrade(): FuelGrade {
+/** The grades that the default vehicle takes, in order of preference. */
+function useVehicleGrades(): FuelGrade[] {
   const fuel = useVehiclesStore(
     state => state.vehicles.find(vehicle => vehicle.isDefault)?.fuel
   );
-  return GRADE_BY_VEHICLE_FUEL[fuel ?? 'diesel'];
+  return GRADES_BY_FUEL[fuel ?? 'diesel'];
+}
+
+/** Skips a grade that none of `places` sells, such as E10 in Corsica. */
+function chooseDefaultGrade(
+  vehicleGrades: FuelGrade[],
+  places: Place[] = []
+): FuelGrade {
+  const isSold = (grade: FuelGrade) =>
+    places.some(
+      place => place.kind === 'fuel' && findFuelPrice(place.details, grade)
+    );
+  return vehicleGrades.find(isSold) ?? vehicleGrades[0] ?? 'diesel';
 }
 
 /** The state of Map search. Each kind of place keeps its own filters. */
@@ -40,22 +51,30 @@ export function useMapSearch(kind: PlaceKind) {
   const searchArea = useSearchArea();
   const [filtersByKind, setFiltersByKind] = useState(INITIAL_FILTERS);
   const filters = filtersByKind[kind];
-  const defaultGrade = useDefaultGrade();
-  const grade = filters.grade ?? defaultGrade;
-  const { connector } = filters;
 
   const query = usePlaceSearch(
     searchArea.area && buildPlaceSearchQuery(kind, searchArea.area, filters)
   );
   const places = query.data?.items;
+  const vehicleGrades = useVehicleGrades();
+  const grade = filters.grade ?? chooseDefaultGrade(vehicleGrades, places);
   const formatContext = usePlaceFormatContext();
   const results = useMemo((): PlaceResult[] => {
-    const context = { ...formatContext, grade, connector };
-    return (places ?? []).map(place => ({
+    const context = {
+      ...formatContext,
+      grade,
+      substituteGrades: filters.grade ? [] : vehicleGrades,
+      connector: filters.connector,
+    };
+    const placeResults = (places ?? []).map(place => ({
       ...place,
       ...getPlaceFigure(place, context),
     }));
-  }, [places, formatContext, grade, connector]);
+    // The server's price order ignores that a price may be outdated.
+    return filters.sort === 'price'
+      ? placeResults.sort((first, second) => first.rank - second.rank)
+      : placeResults;
+  }, [places, formatContext, grade, vehicleGrades, filters]);
 
   return {
     ...searchArea,
