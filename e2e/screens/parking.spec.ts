@@ -65,6 +65,7 @@ defineTour('an unrecorded entry', async ({ tour, app, page }) => {
   await tour.pressButton('parking.startSession');
   await tour.pressButton('parking.enter');
   await tour.getControl('button', 'parking.exit').waitFor();
+  await page.goto('about:blank');
   // The server would take 15 minutes to report this.
   await page.route(
     '**/parking/sessions',
@@ -81,6 +82,9 @@ defineTour('an unrecorded entry', async ({ tour, app, page }) => {
     },
     { times: 1 }
   );
+  await app.launch();
+  await tour.inspect('Home-unrecorded', 'parking.phases.entry_failed');
+  await tour.pressButton('parking.phases.entry_failed');
   await tour.inspect(
     'ParkingSession-unrecorded',
     'parking.failures.not_entered'

@@ -88,6 +88,15 @@ describe('Enter', () => {
     expect(await screen.findByText(/Avancez jusqu’à elle/)).toBeVisible();
   });
 
+  test('leaves no card on Home for a failure that it has shown', async () => {
+    parking.switches.barrierFailure = 'refused';
+    await openEntryScreen();
+    await pressButton('Entrer');
+    await screen.findByText(/Avancez jusqu’à elle/);
+    await app.restart();
+    expect(screen.queryByText('Entrée non effectuée')).toBeNull();
+  });
+
   test('recovers a lost answer without sending the entry again', async () => {
     parking.switches.isResponseLost = true;
     await openEntryScreen();
@@ -173,6 +182,19 @@ describe('a stay that another phone started 90 minutes ago', () => {
     await app.restart();
     await openSession();
     expect(await screen.findByText(SUMMARY_TEXT)).toBeVisible();
+  });
+
+  test('stays on Home as a failed entry if the gateway has no record of it', async () => {
+    await launchOnSession();
+    Object.assign(session, {
+      state: 'failed',
+      failedStep: 'entry',
+      failureReason: 'not_entered',
+      revision: 3,
+    });
+    await app.restart();
+    await pressButton(/Entrée non effectuée/);
+    expect(await screen.findByText(/Si vous y êtes/)).toBeVisible();
   });
 
   test('asks before an exit from far away', async () => {

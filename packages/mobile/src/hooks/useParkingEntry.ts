@@ -1,10 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import type { CarParkPlace, Tag } from '@voiela/shared';
+import { isStayRunning, type CarParkPlace, type Tag } from '@voiela/shared';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { sendEntry } from '../services/parkingSync';
 import { useEntryEligibility } from './useEntryEligibility';
-import { useCurrentSessions, useTrackedSession } from './useParkingSessions';
+import {
+  useCurrentSessions,
+  useMarkSummarySeen,
+  useTrackedSession,
+} from './useParkingSessions';
 import { PARKING_QUERY_KEY, useSessionPolling } from './useParkingSync';
 import { useTagChoice } from './useTagChoice';
 import { invalidateUserQueries } from './useUserQuery';
@@ -23,12 +27,14 @@ export function useParkingEntry(carPark: CarParkPlace, tags: Tag[]) {
   // Any attempt can become the stay, if the gateway's record shows its entry.
   const enteredSession = useCurrentSessions()
     .map(({ session }) => session)
-    .find(({ id, state }) => attemptIds.includes(id) && state !== 'starting');
+    .filter(session => isStayRunning(session) || session.state === 'closed')
+    .find(({ id }) => attemptIds.includes(id));
   const mutation = useMutation({
     mutationFn: sendEntry,
     onSettled: () => void invalidateUserQueries(PARKING_QUERY_KEY),
   });
   useSessionPolling();
+  useMarkSummarySeen(lastAttempt);
 
   function pressEnter(): void {
     const { position } = eligibility;

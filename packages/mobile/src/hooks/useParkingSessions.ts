@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { SECOND_MS, type ParkingSession } from '@voiela/shared';
+import {
+  isSessionUnsettled,
+  SECOND_MS,
+  type ParkingSession,
+} from '@voiela/shared';
 import { useEffect } from 'react';
 import { measureStay } from '../helpers/parkingDisplay';
 import {
@@ -9,7 +13,7 @@ import {
   useParkingStore,
   type TrackedSession,
 } from '../stores/parkingStore';
-import { useCurrentTime } from './useCurrentTime';
+import { useServerTime } from './useServerTime';
 
 export function useCurrentSessions(): TrackedSession[] {
   return useParkingStore(state => state.trackedSessions).filter(
@@ -25,15 +29,14 @@ export function useTrackedSession(sessionId: string | undefined) {
 
 /** The stay's duration and cost by the server's clock, updated every second. */
 export function useStayMeter(session: ParkingSession) {
-  const clockOffsetMs = useParkingStore(state => state.clockOffsetMs);
   const isRunning = useIsFocused() && session.endedAt === null;
-  const phoneTimeMs = useCurrentTime(SECOND_MS, isRunning);
-  return measureStay(session, phoneTimeMs + clockOffsetMs);
+  return measureStay(session, useServerTime(SECOND_MS, isRunning));
 }
 
-/** Removes a closed session's card from Home. */
-export function useMarkSummarySeen(sessionId: string): void {
+/** Removes the card of `session` from Home, once it has closed or its entry has failed. */
+export function useMarkSummarySeen(session: ParkingSession | undefined): void {
   useEffect(() => {
-    void updateTrackedSession(sessionId, { isSummarySeen: true });
-  }, [sessionId]);
+    if (!session || isSessionUnsettled(session)) return;
+    void updateTrackedSession(session.id, { isSummarySeen: true });
+  }, [session]);
 }

@@ -25,6 +25,7 @@ export interface TrackedSession {
   queuedExit: QueuedExit | null;
   /** The last exit reached the server too late to open the barrier. */
   isExitExpired: boolean;
+  /** The user has seen that the stay closed, or that the entry failed. */
   isSummarySeen: boolean;
 }
 
@@ -73,14 +74,12 @@ export function findTrackedSession(
   return trackedSessions.find(({ session }) => session.id === sessionId);
 }
 
-/** True until the session is settled and, if it has one, its summary was seen. */
+/** True until the session is settled and its outcome was seen. */
 export function isSessionCurrent({
   session,
   isSummarySeen,
 }: TrackedSession): boolean {
-  return session.state === 'closed'
-    ? !isSummarySeen
-    : isSessionUnsettled(session);
+  return isSessionUnsettled(session) || !isSummarySeen;
 }
 
 export function updateTrackedSession(
@@ -129,5 +128,8 @@ export async function saveSession(session: ParkingSession): Promise<void> {
   await updateTrackedSession(session.id, {
     session,
     queuedExit: isSessionUnsettled(session) ? tracked.queuedExit : null,
+    // A failed entry can still become a stay, which has its own summary.
+    isSummarySeen:
+      tracked.isSummarySeen && session.state === tracked.session.state,
   });
 }

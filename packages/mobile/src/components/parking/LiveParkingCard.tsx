@@ -48,14 +48,16 @@ export default function LiveParkingCard({ tracked }: LiveParkingCardProps) {
           label={t(`parking.phases.${phase}`)}
           tone={TONE_BY_PHASE[phase]}
         />
-        <View style={styles.figures}>
-          <AppText role="timer" variant="heading" isNumeric>
-            {formatTimer(durationMs)}
-          </AppText>
-          <AppText variant="heading" isNumeric>
-            {formatMoney(costCents)}
-          </AppText>
-        </View>
+        {phase !== 'entry_failed' && (
+          <View style={styles.figures}>
+            <AppText role="timer" variant="heading" isNumeric>
+              {formatTimer(durationMs)}
+            </AppText>
+            <AppText variant="heading" isNumeric>
+              {formatMoney(costCents)}
+            </AppText>
+          </View>
+        )}
         <AppText variant="caption" color="secondary">
           {toDisplayCase(session.carPark.name)} · {session.plate}
         </AppText>

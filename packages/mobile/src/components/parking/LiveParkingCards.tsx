@@ -5,7 +5,7 @@ import { useCurrentSessions } from '../../hooks/useParkingSessions';
 import LiveParkingCard from './LiveParkingCard';
 
 interface LiveParkingCardsProps {
-  /** Omits unconfirmed entries and unseen summaries. */
+  /** Omits unconfirmed or failed entries, and unseen summaries. */
   isRunningOnly?: boolean;
 }
 

@@ -8,10 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTagNumber } from '../../helpers/tagDisplay';
 import { toDisplayCase } from '../../helpers/toDisplayCase';
 import { useFormatters } from '../../hooks/useFormatters';
-import {
-  useMarkSummarySeen,
-  useStayMeter,
-} from '../../hooks/useParkingSessions';
+import { useStayMeter } from '../../hooks/useParkingSessions';
 import { spacing } from '../../theme/theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -30,7 +27,6 @@ export default function StaySummary({ session }: StaySummaryProps) {
   const navigation = useNavigation();
   const { formatMoney, formatDuration, formatDateTime } = useFormatters();
   const { durationMs, costCents } = useStayMeter(session);
-  useMarkSummarySeen(session.id);
 
   return (
     <Screen

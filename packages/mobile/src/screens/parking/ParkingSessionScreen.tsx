@@ -7,7 +7,10 @@ import EmptyState from '../../components/EmptyState';
 import OpenSession from '../../components/parking/OpenSession';
 import StaySummary from '../../components/parking/StaySummary';
 import Screen from '../../components/Screen';
-import { useTrackedSession } from '../../hooks/useParkingSessions';
+import {
+  useMarkSummarySeen,
+  useTrackedSession,
+} from '../../hooks/useParkingSessions';
 
 type ParkingSessionScreenProps = StaticScreenProps<{
   sessionId: string;
@@ -19,6 +22,7 @@ export default function ParkingSessionScreen({
 }: ParkingSessionScreenProps) {
   const { t } = useTranslation();
   const tracked = useTrackedSession(route.params.sessionId);
+  useMarkSummarySeen(tracked?.session);
 
   if (!tracked) {
     return (
