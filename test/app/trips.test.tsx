@@ -32,6 +32,12 @@ async function saveTripToParis() {
   await screen.findByText('Enregistré');
 }
 
+async function openSavedTrip() {
+  await saveTripToParis();
+  await pressButton('Retour');
+  await pressButton(/→ Paris/);
+}
+
 async function addVehicle(name: string, consumption = '6') {
   await pressButton('Ajouter un véhicule');
   await fillField('Nom', name);
@@ -106,10 +112,30 @@ describe('a saved trip', () => {
     expect(await screen.findByText('Nord → Sud')).toBeVisible();
   });
 
-  test('is deleted without a swipe', async () => {
+  test('stores its new prices on Update', async () => {
     await saveTripToParis();
-    await pressButton('Retour');
+    app.server.trips.state.tollSections.push(UNPRICED_SECTION);
+    await app.restart();
+    await openTab('Trajets');
     await pressButton(/→ Paris/);
+    await pressButton('Actualiser');
+    await screen.findByText('Enregistré');
+    await pressButton('Retour');
+    expect(
+      await screen.findByRole('button', { name: /→ Paris/ })
+    ).toHaveTextContent(/au moins/);
+  });
+
+  test('navigates from where the phone is', async () => {
+    await openSavedTrip();
+    await pressButton('Y aller');
+    expect(app.device.openUrl).toHaveBeenCalledWith(
+      expect.not.stringMatching(/saddr|source|origin/)
+    );
+  });
+
+  test('is deleted without a swipe', async () => {
+    await openSavedTrip();
     await pressButton('Supprimer ce trajet');
     expect(await screen.findByText(/^Enregistrez un trajet/)).toBeVisible();
   });

@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LabeledPosition, TripPlan } from '@voiela/shared';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { simplifyRoute } from '../helpers/routeShapes';
 import {
   saveTrip,
   useSavedTripsStore,
+  type SavedTrip,
   type TripLegs,
 } from '../stores/savedTripsStore';
 import { showToast } from '../stores/toastStore';
@@ -25,18 +27,9 @@ function getItineraryKey(legs: TripLegs): string {
     .join();
 }
 
-/** Saving the same itinerary for the same vehicle again updates its prices. */
-export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
+function useTripMutation() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const itineraryKey = getItineraryKey(legs);
-  const storedTrip = useSavedTripsStore(({ trips }) =>
-    trips.find(
-      trip =>
-        trip.vehicleId === vehicleId &&
-        getItineraryKey(trip.legs) === itineraryKey
-    )
-  );
 
   /** "My position" would be wrong once the user has moved. */
   function toStoredEndpoint(endpoint: LabeledPosition): LabeledPosition {
@@ -54,22 +47,52 @@ export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
     };
   }
 
-  const [outboundLeg, ...returnLegs] = legs;
-  const mutation = useMutation({
-    mutationFn: () =>
-      saveTrip({
-        id: storedTrip?.id ?? createUuid(),
+  return useMutation({
+    mutationFn({ id, vehicleId, legs }: Omit<SavedTrip, 'savedAt'>) {
+      const [outboundLeg, ...returnLegs] = legs;
+      return saveTrip({
+        id,
         savedAt: new Date().toISOString(),
         vehicleId,
         legs: [toStoredLeg(outboundLeg), ...returnLegs.map(toStoredLeg)],
-      }),
+      });
+    },
     onError: () => showToast(t('common.saveFailed')),
   });
+}
+
+/** Saving the same itinerary for the same vehicle again updates its prices. */
+export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
+  const { mutate } = useTripMutation();
+  const itineraryKey = getItineraryKey(legs);
+  const storedTrip = useSavedTripsStore(({ trips }) =>
+    trips.find(
+      trip =>
+        trip.vehicleId === vehicleId &&
+        getItineraryKey(trip.legs) === itineraryKey
+    )
+  );
 
   return {
     isSaved: legs.every(
       (leg, index) => leg.totalCents === storedTrip?.legs[index]?.totalCents
     ),
-    saveTrip: () => mutation.mutate(),
+    saveTrip: () =>
+      mutate({ id: storedTrip?.id ?? createUuid(), vehicleId, legs }),
   };
+}
+
+/** Stores in `savedTrip` the first `legs` that follow its itinerary. */
+export function useSavedTripUpdate(
+  savedTrip: SavedTrip | undefined,
+  legs: TripLegs | undefined,
+  vehicleId: string | null
+): void {
+  const { mutate, isIdle } = useTripMutation();
+  useEffect(() => {
+    if (!isIdle || !savedTrip || !legs) return;
+    if (getItineraryKey(legs) === getItineraryKey(savedTrip.legs)) {
+      mutate({ id: savedTrip.id, vehicleId, legs });
+    }
+  }, [isIdle, savedTrip, legs, vehicleId, mutate]);
 }

@@ -1,6 +1,7 @@
 import { ESTIMATE_VEHICLE, type VehicleFuel } from '@voiela/shared';
 import { useState } from 'react';
 import type { SavedTrip } from '../stores/savedTripsStore';
+import { useSavedTripUpdate } from './useSaveTrip';
 import { useTripEndpoints } from './useTripEndpoints';
 import { useTripLegs, useTripStops } from './useTripQueries';
 import { useVehicles } from './useVehicles';
@@ -14,7 +15,7 @@ function getOwnPrices(savedTrip?: SavedTrip): PriceByFuel {
     : {};
 }
 
-/** The choices and results of Plan a trip, starting from `savedTrip` if given. */
+/** The choices and results of Plan a trip, which starts from and updates `savedTrip` if given. */
 export function useTripPlanner(savedTrip?: SavedTrip) {
   const endpoints = useTripEndpoints(savedTrip?.legs[0]);
   const { vehicles, defaultVehicle } = useVehicles();
@@ -49,6 +50,7 @@ export function useTripPlanner(savedTrip?: SavedTrip) {
   );
   const isTollFreeSelected = prefersTollFree && !!tollFreeQuery.data;
   const legs = isTollFreeSelected ? tollFreeQuery.data : fastestLegs;
+  useSavedTripUpdate(savedTrip, legs, vehicle?.id ?? null);
 
   return {
     endpoints,

@@ -28,6 +28,7 @@ export default function SavedTripDetails({
   const { t } = useTranslation();
   const { formatLength, formatVehicle, formatDate } = useTripFormatters();
   const [outboundLeg] = trip.legs;
+  const { destination, avoidTolls } = outboundLeg;
   const totals = sumTripLegs(trip.legs);
 
   return (
@@ -45,7 +46,7 @@ export default function SavedTripDetails({
       <Button
         icon={Navigation}
         label={t('trips.plan.navigate')}
-        onPress={() => openNavigation(outboundLeg)}
+        onPress={() => openNavigation({ destination, avoidTolls })}
       />
       <Banner
         message={t('trips.saved.savedOn', { date: formatDate(trip.savedAt) })}
