@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@voiela/shared';
 import { STAND_IN_CONFIRMATION } from '../../dev/standInServer/reservations';
-import { fillField, openTab, pressButton, setUpApp } from './support/setUpApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  setUpApp,
+  submitSignInForm,
+} from './support/setUpApp';
 
 const app = setUpApp();
 const { accessCode } = STAND_IN_CONFIRMATION;
@@ -127,6 +134,30 @@ test('a cancellation made offline keeps the code and says that it failed', async
   await pressButton('Annuler la réservation');
   await expectText(/L’annulation n’a pas pu être confirmée/);
   await expectText(accessCode);
+});
+
+test('a reservation that ends while offline is shown as completed', async () => {
+  await bookAsSubscriber();
+  app.setOffline(true);
+  app.advanceClock(2 * DAY_MS);
+  await restartAndOpenReservation();
+  await expectText('Terminée');
+});
+
+test('a typed plate is kept when the tags load later', async () => {
+  const subscriber = app.server.auth.createSubscriber();
+  await app.storeSession(subscriber);
+  app.server.auth.expireSessions();
+  await app.launch();
+  await openForm();
+  fireEvent(await screen.findByLabelText('Immatriculation'), 'focus');
+  await fillField('Immatriculation', 'ZZ-999-ZZ');
+  await pressButton('Se connecter');
+  await submitSignInForm(subscriber);
+  await screen.findByText('Autre véhicule');
+  expect(screen.getByLabelText('Immatriculation')).toHaveDisplayValue(
+    'ZZ-999-ZZ'
+  );
 });
 
 test('the code stays readable after the sign-in expires', async () => {

@@ -6,10 +6,12 @@ import {
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useVisitorReservationsStore } from '../stores/reservationsStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { ReservationBooking } from './useReservationBooking';
 import { useSessionStatus } from './useSession';
 import { useTags } from './useTags';
+import { useUserChangeListener } from './useUserChangeListener';
 import { useVehicles } from './useVehicles';
 
 export type ReservationForm = ReturnType<typeof useReservationForm>;
@@ -28,25 +30,34 @@ function usePlateOptions() {
   );
 }
 
+/** An expired session's email, else that of the last listed visitor booking. */
+function useDefaultEmail(): string {
+  const userEmail = useSessionStore(state => state.user?.email);
+  const visitorEmail = useVisitorReservationsStore(
+    ({ entries }) =>
+      entries.filter(entry => !entry.isHidden).pop()?.reservation.email
+  );
+  return userEmail ?? visitorEmail ?? '';
+}
+
 export function useReservationForm({
   bookQuote,
   isBooking,
 }: ReservationBooking) {
   const sessionStatus = useSessionStatus();
   const isEmailRequired = sessionStatus !== 'signed_in';
-  const lastEmail = useVisitorReservationsStore(
-    ({ entries }) => entries[entries.length - 1]?.reservation.email
-  );
+  const defaultEmail = useDefaultEmail();
   const { control, handleSubmit, setValue, setFocus, formState } = useForm({
     resolver: yupResolver(
       isEmailRequired ? visitorReservationFormSchema : reservationFormSchema
     ),
-    defaultValues: { plate: '', email: lastEmail ?? '' },
+    defaultValues: { plate: '', email: defaultEmail },
   });
   useDiscardGuard(Object.keys(formState.dirtyFields).length > 0 && !isBooking);
 
   const plateOptions = usePlateOptions();
   const [chosenPlate, selectPlate] = useState<string>();
+  useUserChangeListener(() => selectPlate(undefined));
   /** Empty while the plate is typed. */
   const selectedPlate = chosenPlate ?? plateOptions[0]?.plate ?? '';
   useEffect(() => setValue('plate', selectedPlate), [selectedPlate, setValue]);

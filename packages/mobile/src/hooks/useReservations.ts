@@ -1,5 +1,10 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { isReservationUpcoming, MINUTE_MS, SECOND_MS } from '@voiela/shared';
+import {
+  applyReservationClock,
+  isReservationUpcoming,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@voiela/shared';
 import { useTranslation } from 'react-i18next';
 import { buildUserQueryKey } from '../services/queryClient';
 import { synchronizeReservations } from '../services/reservationSync';
@@ -7,23 +12,36 @@ import {
   setEntryHidden,
   useAccountReservationsStore,
   useVisitorReservationsStore,
+  type ReservationEntry,
 } from '../stores/reservationsStore';
 import { selectUserId, useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
+import { useServerTime } from './useServerTime';
 import { useSessionStatus } from './useSession';
 
 const PENDING_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const UPCOMING_POLL_INTERVAL_MS = MINUTE_MS;
 
+/** Without a synchronization, a stored reservation must still start and end. */
+function applyEntryClock(entry: ReservationEntry, now: Date): ReservationEntry {
+  const reservation = applyReservationClock(entry.reservation, now);
+  const isCancellable =
+    entry.reservation.isCancellable && reservation.isCancellable;
+  return { ...entry, reservation: { ...reservation, isCancellable } };
+}
+
 /** Upcoming entries are soonest first, and past entries latest first. */
 export function useReservationEntries() {
+  const now = new Date(useServerTime(MINUTE_MS));
   const entries = [
     ...useAccountReservationsStore(state => state.entries),
     ...useVisitorReservationsStore(state => state.entries),
-  ].sort(
-    (first, second) =>
-      Date.parse(first.reservation.from) - Date.parse(second.reservation.from)
-  );
+  ]
+    .map(entry => applyEntryClock(entry, now))
+    .sort(
+      (first, second) =>
+        Date.parse(first.reservation.from) - Date.parse(second.reservation.from)
+    );
   return {
     entries,
     upcomingEntries: entries.filter(({ reservation }) =>

@@ -51,6 +51,8 @@ export default function DriverFields({ form }: DriverFieldsProps) {
           label={t('reservations.plate')}
           autoCapitalize="characters"
           autoCorrect={false}
+          // Otherwise, tags that load late would replace the typed plate.
+          onFocus={() => form.selectPlate('')}
           {...(form.isEmailRequired &&
             buildNextKeyProps(() => form.setFocus('email')))}
         />
