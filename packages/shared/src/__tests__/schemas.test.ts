@@ -33,10 +33,21 @@ describe('profileSchema', () => {
     ['06 12 34 56 78', FRENCH_ADDRESS, '+33612345678'],
     ['06.12.34.56.78', FRENCH_ADDRESS, '+33612345678'],
     ['+33 (0)6 12 34 56 78', BELGIAN_ADDRESS, '+33612345678'],
+    ['06 12 34 56 78', BELGIAN_ADDRESS, '+33612345678'],
+    ['02 123 45 67', BELGIAN_ADDRESS, '+3221234567'],
     ['0470 12 34 56', BELGIAN_ADDRESS, '+32470123456'],
   ])('casts phone %s to E.164', (phone, address, expected) => {
     const profile = parseInput(profileSchema, { ...PROFILE, phone, address });
     expect(profile.phone).toBe(expected);
+  });
+
+  test('does not read a French landline as a Belgian number', () => {
+    const profile = {
+      ...PROFILE,
+      phone: '01 23 45 67 89',
+      address: BELGIAN_ADDRESS,
+    };
+    expect(profileSchema.isValidSync(profile)).toBe(false);
   });
 
   test('rejects phone 123', () => {
