@@ -39,7 +39,7 @@ export default function SignInForm() {
       }
     >
       {isExpired ? (
-        <Banner message={t('errors.unauthorized')} />
+        <Banner message={t('common.sessionExpired')} />
       ) : (
         <AppText color="secondary">{t('accounts.signIn.intro')}</AppText>
       )}

@@ -8,8 +8,9 @@ export const billing = {
     nextMonth: 'Next month',
     chart: 'Spending by month',
     emptyTitle: 'No passages this month',
+    emptyPastTitle: 'No passages in {{month}}',
     emptyMessage:
-      'A toll can take a few days to appear. Tap the chart to see another month.',
+      'A recent toll can take a few days to appear. Tap the chart to see another month.',
   },
   charge: {
     title: 'Charge',

@@ -14,6 +14,7 @@ export const common = {
   networkError: 'No connection. Check your network and try again.',
   offlineSince: 'Offline · last updated {{time}}',
   staleSince: 'Could not refresh · last updated {{time}}',
+  sessionExpired: 'Your session has expired. Please sign in again.',
   cannotOpenLink: 'No app can open this link.',
   saveFailed: 'Could not save. Check the free space on your phone.',
   crashTitle: 'This screen ran into a problem',
@@ -40,7 +41,8 @@ export const tabs = {
 
 export const commonErrors = {
   invalid_request: 'Some details are not valid.',
-  unauthorized: 'Your session has expired. Please sign in again.',
+  unauthorized:
+    'That did not go through, because your session had expired. Try again once signed in.',
   not_found: 'This item could not be found.',
   id_conflict: 'This request could not be saved. Please start again.',
   payload_too_large: 'This is too large to send.',

@@ -28,7 +28,7 @@ export const menu = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutParkedMessage:
-    'You are still parked, and will need to sign in again to open the barrier. Your data and anything not yet sent will be removed from this phone.',
+    'You are still parked, and will need to sign in again to open the barrier. Your account data and anything not yet sent will be removed from this phone.',
   signOutMessage:
     'Your invoices, account data and anything not yet sent will be removed from this phone.',
 };

@@ -12,7 +12,7 @@ export const reservations = {
     },
     pay: {
       title: 'Pay at the car park',
-      detail: 'Cancellation is free until your arrival.',
+      detail: 'Cancellation is free until your booked arrival time.',
     },
   },
   formTitle: 'Reserve parking',
@@ -31,7 +31,7 @@ export const reservations = {
   saving: '{{amount}} saved',
   savingWithPercent: '{{amount}} saved (−{{percent}}%)',
   loadingPrice: 'Getting the price…',
-  terms: 'Nothing to pay now. Free cancellation until arrival.',
+  terms: 'Nothing to pay now. Free cancellation until the booked arrival time.',
   priceChanged:
     'The price went from {{oldPrice}} to {{newPrice}}. Confirm if it suits you.',
   offlineBooking: 'You are offline. Booking needs a connection.',

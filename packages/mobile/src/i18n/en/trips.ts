@@ -123,11 +123,11 @@ export const trips = {
   classes: {
     class1: { name: 'Car', rule: 'Up to 2 m high and 3.5 t' },
     class2: {
-      name: 'Caravan or van',
+      name: 'Caravan, motorhome or van',
       rule: 'Between 2 and 3 m high, up to 3.5 t',
     },
     class3: {
-      name: 'Motorhome or lorry',
+      name: 'Lorry or large motorhome',
       rule: '2 axles, from 3 m or over 3.5 t',
     },
     class4: {

@@ -8,8 +8,9 @@ export const billing = {
     nextMonth: 'Mois suivant',
     chart: 'Dépenses par mois',
     emptyTitle: 'Aucun passage ce mois-ci',
+    emptyPastTitle: 'Aucun passage en {{month}}',
     emptyMessage:
-      'Un péage peut mettre quelques jours à apparaître. Touchez le graphique pour changer de mois.',
+      'Un péage récent peut mettre quelques jours à apparaître. Touchez le graphique pour changer de mois.',
   },
   charge: {
     title: 'Dépense',

@@ -14,6 +14,7 @@ export const common = {
   networkError: 'Pas de connexion. Vérifiez votre réseau, puis réessayez.',
   offlineSince: 'Hors ligne · dernière mise à jour : {{time}}',
   staleSince: 'Actualisation impossible · dernière mise à jour : {{time}}',
+  sessionExpired: 'Votre session a expiré. Reconnectez-vous.',
   cannotOpenLink: 'Aucune application ne peut ouvrir ce lien.',
   saveFailed:
     'Enregistrement impossible. Vérifiez l’espace libre du téléphone.',
@@ -41,7 +42,8 @@ export const tabs = {
 
 export const commonErrors = {
   invalid_request: 'Certaines informations sont incorrectes.',
-  unauthorized: 'Votre session a expiré. Reconnectez-vous.',
+  unauthorized:
+    'L’opération n’a pas abouti, car votre session avait expiré. Réessayez après reconnexion.',
   not_found: 'Cet élément est introuvable.',
   id_conflict: 'Cette demande n’a pas pu être enregistrée. Recommencez.',
   payload_too_large: 'Cet envoi est trop volumineux.',

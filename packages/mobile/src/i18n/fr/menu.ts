@@ -29,7 +29,7 @@ export const menu = {
   signOut: 'Se déconnecter',
   signOutTitle: 'Se déconnecter ?',
   signOutParkedMessage:
-    'Un stationnement est en cours : il faudra vous reconnecter pour ouvrir la barrière. Vos données et vos envois en attente seront retirés de ce téléphone.',
+    'Un stationnement est en cours : il faudra vous reconnecter pour ouvrir la barrière. Vos données de compte et vos envois en attente seront retirés de ce téléphone.',
   signOutMessage:
     'Vos factures, vos données de compte et vos envois en attente seront retirés de ce téléphone.',
 };

@@ -12,7 +12,7 @@ export const reservations = {
     },
     pay: {
       title: 'Payez au parking',
-      detail: 'L’annulation est gratuite jusqu’à l’arrivée.',
+      detail: 'L’annulation est gratuite jusqu’à l’heure d’arrivée prévue.',
     },
   },
   formTitle: 'Réserver une place',
@@ -31,7 +31,8 @@ export const reservations = {
   saving: '{{amount}} d’économie',
   savingWithPercent: '{{amount}} d’économie (−{{percent}} %)',
   loadingPrice: 'Calcul du prix…',
-  terms: 'Rien à payer maintenant. Annulation gratuite jusqu’à l’arrivée.',
+  terms:
+    'Rien à payer maintenant. Annulation gratuite jusqu’à l’heure d’arrivée prévue.',
   priceChanged:
     'Le prix est passé de {{oldPrice}} à {{newPrice}}. Confirmez s’il vous convient.',
   offlineBooking: 'Vous êtes hors ligne. La réservation demande une connexion.',

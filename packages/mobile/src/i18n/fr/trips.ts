@@ -123,11 +123,11 @@ export const trips = {
   classes: {
     class1: { name: 'Voiture', rule: 'Jusqu’à 2 m de haut et 3,5 t' },
     class2: {
-      name: 'Caravane, fourgon',
+      name: 'Caravane, camping-car, fourgon',
       rule: 'Entre 2 et 3 m de haut, jusqu’à 3,5 t',
     },
     class3: {
-      name: 'Camping-car, camion',
+      name: 'Camion, grand camping-car',
       rule: '2 essieux, dès 3 m ou plus de 3,5 t',
     },
     class4: {

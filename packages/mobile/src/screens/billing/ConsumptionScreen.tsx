@@ -22,6 +22,7 @@ import {
   refreshConsumption,
   useMonthCharges,
 } from '../../hooks/useConsumption';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/theme';
 
@@ -32,6 +33,11 @@ export default function ConsumptionScreen() {
   const [tagId, setTagId] = useState<string>();
   const { query, charges, totalCents } = useMonthCharges(month, tagId);
   const refreshProps = usePullToRefresh(refreshConsumption);
+  const { formatMonth } = useFormatters();
+  const emptyTitle =
+    month === getCurrentMonth()
+      ? t('billing.consumption.emptyTitle')
+      : t('billing.consumption.emptyPastTitle', { month: formatMonth(month) });
 
   // FlashList renders every mounted row again when `renderItem` changes.
   const renderCharge = useCallback<ListRenderItem<Charge>>(
@@ -85,7 +91,7 @@ export default function ConsumptionScreen() {
             {() => (
               <EmptyState
                 icon={Route}
-                title={t('billing.consumption.emptyTitle')}
+                title={emptyTitle}
                 message={t('billing.consumption.emptyMessage')}
               />
             )}
