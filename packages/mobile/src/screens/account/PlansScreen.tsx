@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import PlanCard from '../../components/account/PlanCard';
 import TagPicture from '../../components/account/TagPicture';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LastUpdatedBanner from '../../components/LastUpdatedBanner';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import { translateError } from '../../helpers/errors';
 import { openLink } from '../../helpers/openLink';
 import { useOperatorContacts, usePlans } from '../../hooks/useAccount';
 
@@ -39,6 +41,16 @@ export default function PlansScreen() {
       <AppText color="secondary">{t('accounts.plans.intro')}</AppText>
       {!plansQuery.isLoadingError && <TagPicture isActive />}
       <LastUpdatedBanner query={plansQuery} />
+      {plansQuery.data && contactsQuery.isLoadingError && (
+        <Banner
+          tone="error"
+          message={translateError(t, contactsQuery.error)}
+          action={{
+            label: t('common.retry'),
+            onPress: () => void contactsQuery.refetch(),
+          }}
+        />
+      )}
       <QueryView query={plansQuery}>
         {plans => plans.map(plan => <PlanCard key={plan.code} plan={plan} />)}
       </QueryView>
