@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, setUpApp } from './support/setUpApp';
+import { findTab, pressButton, setUpApp } from './support/setUpApp';
 
 const CRASH_TITLE = 'Cet écran a rencontré un problème';
 const renderError = new Error('PdfView failed to render.');
@@ -28,7 +28,7 @@ afterEach(() => jest.mocked(console.error).mockRestore());
 
 test('Back leaves a crashed screen', async () => {
   await pressButton('Retour');
-  expect(await screen.findByRole('tab', { name: 'Accueil' })).toBeSelected();
+  expect(await findTab('Accueil')).toBeSelected();
   expect(screen.queryByText(CRASH_TITLE)).toBeNull();
 });
 

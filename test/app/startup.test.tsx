@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  findTab,
   openTab,
   pressButton,
   pressByRole,
@@ -17,7 +18,7 @@ test.each([
   app.device.storage.getItem.mockResolvedValue(content);
   app.device.secureStorage.getItem.mockResolvedValue(content);
   await app.launch();
-  expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  expect(await findTab('Accueil')).toBeSelected();
 });
 
 test('starts when the storage cannot be read', async () => {
@@ -25,13 +26,13 @@ test('starts when the storage cannot be read', async () => {
   app.device.storage.getItem.mockRejectedValue(new Error('I/O error'));
   app.device.secureStorage.getItem.mockRejectedValue(new Error('I/O error'));
   await app.launch();
-  expect(screen.getByRole('tab', { name: 'Accueil' })).toBeSelected();
+  expect(await findTab('Accueil')).toBeSelected();
 });
 
 test("uses the phone's language by default", async () => {
   app.device.getSystemLanguage.mockReturnValue('en');
   await app.launch();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
+  expect(await findTab('Home')).toBeVisible();
 });
 
 test('keeps the chosen language after a restart', async () => {
@@ -41,5 +42,5 @@ test('keeps the chosen language after a restart', async () => {
   await pressByRole('radio', 'English');
   await screen.findByRole('heading', { name: 'Language' });
   await app.restart();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
+  expect(await findTab('Home')).toBeVisible();
 });

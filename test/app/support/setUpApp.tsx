@@ -8,6 +8,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import App from '@voiela/mobile/src/App';
 import { queryClient } from '@voiela/mobile/src/services/queryClient';
@@ -27,7 +28,15 @@ export async function pressByRole(role: string, name: string | RegExp) {
 
 export const pressButton = (name: string | RegExp) =>
   pressByRole('button', name);
-export const openTab = (name: string) => pressByRole('tab', name);
+
+export async function findTab(name: string) {
+  const tabBar = await screen.findByTestId('tab-bar');
+  return within(tabBar).getByRole('button', { name });
+}
+
+export async function openTab(name: string) {
+  await fireEventAsync.press(await findTab(name));
+}
 
 export async function fillField(label: string | RegExp, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
@@ -52,7 +61,7 @@ export function setUpApp() {
 
     async launch() {
       render(<App device={app.device} apiUrl={app.server.url} />);
-      await screen.findAllByRole('tab');
+      await screen.findByTestId('tab-bar');
     },
 
     /** Starts the app again with only what it stored on the device. */

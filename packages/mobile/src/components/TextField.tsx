@@ -45,6 +45,8 @@ export default function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // On iOS, a field that scrolls keeps the page from following its caret.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
 /** Returns 0 while the keyboard is hidden. */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(getKeyboardHeight);
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', event =>

@@ -7,7 +7,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
@@ -20,6 +20,8 @@ const ICON_BY_TAB = {
   Account: UserRound,
   Menu,
 };
+/** On iOS, the role "tab" maps to no accessibility trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({
   state,
@@ -35,7 +37,7 @@ export default function TabBar({
   };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof ICON_BY_TAB;
         const isSelected = index === state.index;
@@ -43,7 +45,7 @@ export default function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}

@@ -4,6 +4,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { Coordinates, GeocodeResult } from '@voiela/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDestinationSearch } from '../../hooks/useDestinationSearch';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { spacing } from '../../theme/theme';
@@ -30,13 +31,13 @@ export default function DestinationPicker({
 }: DestinationPickerProps) {
   const search = useDestinationSearch({ near, onSelect });
   // Android draws edge to edge, so the keyboard covers the sheet as on iOS.
-  const keyboardHeight = useKeyboardHeight();
+  const marginBottom = useKeyboardHeight() + useSafeAreaInsets().bottom;
 
   return (
     <>
       <DestinationField search={search} label={label} onCancel={onCancel} />
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { marginBottom: keyboardHeight }]}>
+        <View style={[styles.content, { marginBottom }]}>
           {!search.hasQuery && children}
           <View>
             <DestinationResults search={search} />

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
-import MapView, { Polyline } from 'react-native-maps';
+import { AccessibilityInfo, Text } from 'react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { MapHandle, MapViewProps } from '../../context/deviceViews';
 import GoogleMapView from '../map/GoogleMapView';
 import { MAP_STYLES } from '../map/mapStyles';
@@ -17,7 +17,13 @@ jest.mock('react-native-maps', () => ({
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers();
 
-beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true));
+beforeEach(() => {
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  // A resolved promise would update the state after a synchronous test has ended.
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockReturnValue(new Promise(() => {}));
+});
 
 const BOUNDS = { north: 49, south: 48, east: 4, west: 2 };
 const REGION = {
@@ -41,7 +47,7 @@ const PROPS: MapViewProps = {
 };
 
 const getMap = () => screen.UNSAFE_getByType(MapView);
-const getMarker = () => screen.getByLabelText('Station');
+const getMarker = () => screen.UNSAFE_getByType(Marker);
 
 function renderMap(props: Partial<MapViewProps> = {}) {
   const nativeMap = { animateToRegion: jest.fn() };
@@ -92,6 +98,38 @@ test('defers fitBounds until the map is ready', () => {
   finishLoading();
   expect(animateToRegion.mock.calls).toEqual([[REGION, 350]]);
 });
+
+test('repeats an unfinished move when the map is ready again', () => {
+  const ref = createRef<MapHandle>();
+  const { animateToRegion } = renderMap({ ref });
+  finishLoading();
+  act(() => ref.current?.fitBounds(BOUNDS));
+  fireEvent(getMap(), 'mapReady');
+  expect(animateToRegion).toHaveBeenLastCalledWith(REGION, 0);
+});
+
+test('does not repeat a finished move', () => {
+  const { animateToRegion } = renderMap();
+  finishLoading();
+  fireEvent(getMap(), 'regionChangeComplete', REGION, {});
+  fireEvent(getMap(), 'mapReady');
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [true, 'Station'],
+  [false, undefined],
+])(
+  "with isScreenReaderEnabled %s, a marker's title is %s",
+  async (isEnabled, expectedTitle) => {
+    jest
+      .mocked(AccessibilityInfo.isScreenReaderEnabled)
+      .mockResolvedValueOnce(isEnabled);
+    renderMap();
+    await act(() => jest.runAllTimersAsync());
+    expect(getMarker().props.title).toBe(expectedTitle);
+  }
+);
 
 test('limits a padding that would cover the whole map', () => {
   renderMap({ padding: { top: 100, bottom: 750 } });

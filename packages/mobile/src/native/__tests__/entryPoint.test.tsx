@@ -49,7 +49,7 @@ test('index.js starts the app with the settings of the native build', async () =
 
   render(<Root apiUrl="https://api.invalid" sentryDsn="" hasMapsKey />);
 
-  expect(await screen.findByRole('tab', { name: 'Menu' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Menu' })).toBeOnTheScreen();
   expect(appName).toBe('Voiela');
   expect(getHostedPageUrl('/page', 'fr')).toBe(
     'https://api.invalid/page?lang=fr'

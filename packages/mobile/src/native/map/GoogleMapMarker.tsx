@@ -12,11 +12,13 @@ const TRACKING_DURATION_MS = 500;
 
 interface GoogleMapMarkerProps {
   marker: MapMarker;
+  isScreenReaderEnabled: boolean;
   onPress?: (markerId: string) => void;
 }
 
 export default function GoogleMapMarker({
   marker,
+  isScreenReaderEnabled,
   onPress,
 }: GoogleMapMarkerProps) {
   // A tracked marker is drawn to a new bitmap on every frame.
@@ -32,7 +34,8 @@ export default function GoogleMapMarker({
       coordinate={toLatLng(marker.position)}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
-      accessibilityLabel={marker.accessibilityLabel}
+      // Google speaks only the title, and a press on a titled marker opens an info window.
+      title={isScreenReaderEnabled ? marker.accessibilityLabel : undefined}
       tracksViewChanges={isTracking}
       onPress={() => onPress?.(marker.id)}
     >

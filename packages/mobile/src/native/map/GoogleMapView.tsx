@@ -2,7 +2,7 @@
 // region and to the Google logo, which must stay visible.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import type { MapViewProps } from '../../context/deviceViews';
@@ -10,6 +10,7 @@ import GoogleMapLine from './GoogleMapLine';
 import GoogleMapMarker from './GoogleMapMarker';
 import { MAP_STYLES } from './mapStyles';
 import { toBounds, toRegion } from './regions';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 /** Android's SDK throws when it fits bounds into an empty area. */
 const MIN_VISIBLE_HEIGHT = 48;
@@ -25,6 +26,7 @@ export default function GoogleMapView({
   onBoundsChange,
 }: MapViewProps) {
   const isFocused = useIsFocused();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [map, setMap] = useState<MapView | null>(null);
   const [height, setHeight] = useState(0);
   const [isMapCreated, setIsMapCreated] = useState(false);
@@ -45,10 +47,18 @@ export default function GoogleMapView({
     () => ({ fitBounds: bounds => setCameraMove({ bounds, durationMs: 350 }) }),
     []
   );
+  const isMovePending = useRef(false);
   useEffect(() => {
-    if (isReady)
-      map?.animateToRegion(toRegion(cameraMove.bounds), cameraMove.durationMs);
+    if (!isReady) return;
+    isMovePending.current = true;
+    map?.animateToRegion(toRegion(cameraMove.bounds), cameraMove.durationMs);
   }, [map, isReady, cameraMove]);
+
+  // Android drops a move while the map is covered, and is ready again once uncovered.
+  function handleMapReady(): void {
+    setIsMapCreated(true);
+    if (isMovePending.current) setCameraMove({ ...cameraMove, durationMs: 0 });
+  }
 
   // On Android, a map that is detached before it is ready never draws its markers.
   if (!isFocused && !isMapCreated) return null;
@@ -79,10 +89,11 @@ export default function GoogleMapView({
         toolbarEnabled={false}
         showsIndoors={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsMapCreated(true)}
-        onRegionChangeComplete={(region, { isGesture = false }) =>
-          onBoundsChange?.(toBounds(region), isGesture)
-        }
+        onMapReady={handleMapReady}
+        onRegionChangeComplete={(region, { isGesture = false }) => {
+          isMovePending.current = false;
+          onBoundsChange?.(toBounds(region), isGesture);
+        }}
       >
         {lines.map((line, index) => (
           <GoogleMapLine key={line.id} line={line} zIndex={index} />
@@ -91,6 +102,7 @@ export default function GoogleMapView({
           <GoogleMapMarker
             key={`${marker.id}:${marker.contentKey}:${colorScheme}`}
             marker={marker}
+            isScreenReaderEnabled={isScreenReaderEnabled}
             onPress={onMarkerPress}
           />
         ))}
