@@ -15,6 +15,7 @@ export const accounts = {
       monthly: 'per tag, each month',
       month_used: 'per tag, in months you use it',
     },
+    linkFailed: 'The sign-up link could not be loaded.',
     subscribe: 'Subscribe',
     emptyTitle: 'No plans at the moment',
     emptyMessage: 'Come back soon to see our offers.',

@@ -127,7 +127,7 @@ export const trips = {
       rule: 'Between 2 and 3 m high, up to 3.5 t',
     },
     class3: {
-      name: 'Lorry or large motorhome',
+      name: 'Large motorhome or lorry',
       rule: '2 axles, from 3 m or over 3.5 t',
     },
     class4: {

@@ -16,6 +16,7 @@ export const accounts = {
       monthly: 'par badge et par mois',
       month_used: 'par badge et par mois utilisé',
     },
+    linkFailed: 'Le lien de souscription n’a pas pu être chargé.',
     subscribe: 'S’abonner',
     emptyTitle: 'Aucune formule pour le moment',
     emptyMessage: 'Revenez bientôt pour découvrir nos offres.',

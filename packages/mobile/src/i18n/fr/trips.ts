@@ -127,7 +127,7 @@ export const trips = {
       rule: 'Entre 2 et 3 m de haut, jusqu’à 3,5 t',
     },
     class3: {
-      name: 'Camion, grand camping-car',
+      name: 'Grand camping-car, camion',
       rule: '2 essieux, dès 3 m ou plus de 3,5 t',
     },
     class4: {

@@ -12,7 +12,6 @@ import EmptyState from '../../components/EmptyState';
 import LastUpdatedBanner from '../../components/LastUpdatedBanner';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import { translateError } from '../../helpers/errors';
 import { openLink } from '../../helpers/openLink';
 import { useOperatorContacts, usePlans } from '../../hooks/useAccount';
 
@@ -44,7 +43,7 @@ export default function PlansScreen() {
       {plansQuery.data && contactsQuery.isLoadingError && (
         <Banner
           tone="error"
-          message={translateError(t, contactsQuery.error)}
+          message={t('accounts.plans.linkFailed')}
           action={{
             label: t('common.retry'),
             onPress: () => void contactsQuery.refetch(),
