@@ -50,7 +50,7 @@ export function buildPlaceJsonSql(
  */
 export function buildFilterSql(kind: PlaceKind): string {
   return `kind = '${kind}' and not is_duplicate
-    and ($1::text is null or (offers -> $1::text)::float8 >= $2::float8)
+    and ($1::text is null or (offers -> $1::text)::numeric >= $2::numeric)
     and (tag_compatible or not $3::boolean)
     and (max_height_cm is null or max_height_cm >= $4::integer)`;
 }

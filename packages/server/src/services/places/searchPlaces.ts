@@ -18,14 +18,16 @@ const LAT = '(select $5::float8)';
 const LNG = '(select $6::float8)';
 const RADIUS = '(select $7::float8)';
 const LIMIT = '(select $8::integer)';
-const CHORD = `position <-> (select to_sphere_point(${LAT}, ${LNG}))`;
+// With subqueries as arguments, the function would be planned at each execution.
+const CENTER = '(select to_sphere_point($5, $6))';
+const CHORD = `position <-> ${CENTER}`;
 
 /** The bounding box ends the nearest-first index scan where few places match. */
 function buildNearestSql(kind: PlaceKind): string {
   return `
     select *, ${CHORD} as chord from places
     where ${buildFilterSql(kind)} and position <@
-      (select cube_enlarge(to_sphere_point(${LAT}, ${LNG}), ${RADIUS}, 3))
+      (select cube_enlarge(${CENTER}, ${RADIUS}, 3))
     order by chord limit ${LIMIT}`;
 }
 
