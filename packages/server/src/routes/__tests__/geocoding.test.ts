@@ -118,6 +118,7 @@ describe('towns', () => {
     ['Dijon, France', "Dijon, Côte-d'Or"],
     ['lyon france', 'Lyon, Rhône'],
     ['lille france', 'Lille, Nord'],
+    ['roissy france', "Roissy-en-France, Val-d'Oise"],
     ['fort de france', 'Fort-de-France, Martinique'],
     ['lyno', 'Lyon, Rhône'],
     ['toulose', 'Toulouse, Haute-Garonne'],

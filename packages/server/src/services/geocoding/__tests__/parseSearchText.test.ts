@@ -18,6 +18,14 @@ test.each([
   expect(parseSearchText(text).houseNumber?.keys[0]).toBe(expectedKey);
 });
 
+test.each([
+  ['12 - 14 rue Carnot', '12 rue carnot'],
+  ['Rue Neuve 111-123', 'rue neuve 111'],
+  ['Lyon 2 - 12 rue Carnot', 'lyon 2 12 rue carnot'],
+])('the words of "%s" are "%s"', (text, expectedWords) => {
+  expect(parseSearchText(text).words.join(' ')).toBe(expectedWords);
+});
+
 test('a typed house number has the key of the imported one', () => {
   fc.assert(
     fc.property(

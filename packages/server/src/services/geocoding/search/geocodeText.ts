@@ -46,12 +46,18 @@ function selectBestResults(candidates: ScoredResult[]): GeocodeResult[] {
   return results;
 }
 
-/** "Nice France" is a town, although it also matches Nice's Rue de France. */
-function removeCountry(tokens: Token[]): Token[] {
+/** A last "France" may end the name ("roissy france") or follow it ("nice france"). */
+async function searchTownsWithCountry(
+  db: Database,
+  tokens: Token[],
+  origin: Coordinates | null
+): Promise<ScoredResult[]> {
+  const results = await searchTowns(db, tokens, origin);
   const [previousToken, lastToken] = tokens.slice(-2);
-  const hasCountry =
+  const mayEndWithCountry =
     lastToken?.text === 'france' && !isStopWord(previousToken?.text ?? '');
-  return hasCountry ? tokens.slice(0, -1) : tokens;
+  if (!mayEndWithCountry) return results;
+  return [...results, ...(await searchTowns(db, tokens.slice(0, -1), origin))];
 }
 
 /** Correcting every word of a street is slow, so known words come last. */
@@ -66,7 +72,7 @@ async function searchIndexes(
     token.isKnown ? removeCorrections(token) : token
   );
   const resultLists = await Promise.all([
-    searchTowns(db, removeCountry(tokens), origin),
+    searchTownsWithCountry(db, tokens, origin),
     searchStreets(db, strictTokens, houseNumber, origin),
   ]);
   const strictResults = resultLists.flat();
@@ -88,7 +94,7 @@ async function searchWithFallbacks(
   const { words, tokens, results } = await searchIndexes(db, text, origin);
   if (results.length > 0) return results;
 
-  // "France" also ends names, so it is only dropped when nothing matches.
+  // "France" also ends street names, so it is dropped only if nothing matches.
   if (words.length > 1 && words.at(-1) === 'france') {
     return searchWithFallbacks(db, words.slice(0, -1).join(' '), origin);
   }

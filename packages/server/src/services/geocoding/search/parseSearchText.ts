@@ -8,8 +8,8 @@ const CEDEX_PATTERN = /\bcedex\b( \d{1,2}\b)?/gi;
 /** "bte 2", "bus 0101", "bte RDC". Four digits count only before a postcode, or after a 0. */
 const BOX_NUMBER_PATTERN =
   /(?<=\d[a-z]?)[\s,]*(\/|\b(bte|bo[iî]te|bus)\b\.?)\s*(rdc|rch|glv|0\d{3}|\d{4}(?=[\s,]+\d{4})|[a-z]?\d{0,3})\b/gi;
-/** The "-14" of "12-14". */
-const RANGE_END_PATTERN = /(?<=\b\d{1,3}) ?[-–] ?\d{1,3}\b/g;
+/** The "-14" of "12-14". A spaced dash counts only first: "Lyon 2 - 12 rue" is no range. */
+const RANGE_END_PATTERN = /((?<=\b\d{1,3})[-–]|(?<=^\d{1,3}) [-–] )\d{1,3}\b/g;
 const HOUSE_NUMBER_PATTERN = /^(\d{1,4})(bis|ter|quater|quinquies|[a-z])?$/;
 /** A separate "r", "l" or "d" is more often "rue" or an article. */
 const SEPARATE_SUFFIX_PATTERN =
