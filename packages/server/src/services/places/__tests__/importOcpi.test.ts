@@ -164,6 +164,21 @@ describe('tariffs', () => {
     expect(details.evPrice).toContain('/h, au-delà de 45\u00a0min de session');
   });
 
+  test('an idle fee with several tiers is a starting price', async () => {
+    const elements = [
+      {
+        price_components: [{ type: 'PARKING_TIME', price: 12 }],
+        restrictions: { max_duration: 14_400 },
+      },
+      { price_components: [{ type: 'PARKING_TIME', price: 3 }] },
+    ];
+    const { evTariff } = await importPricedDetails([
+      buildTariff({}, { elements }),
+    ]);
+
+    expect(evTariff?.isStartingPrice).toBe(true);
+  });
+
   test('a tariff id belongs to its party', async () => {
     const party = { country_code: 'FR', party_id: 'WAT' };
     const { evTariff } = await importPricedDetails(

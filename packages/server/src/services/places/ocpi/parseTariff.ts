@@ -114,6 +114,9 @@ export function parseTariff(
         Math.round(price * 10 * (100 + (addsVat ? (vatPercent ?? 0) : 0)))
       )
       .sort((first, second) => first - second)[0] ?? null;
+  const idlePrices = payingComponents
+    .filter(({ dimension }) => dimension === 'PARKING_TIME')
+    .map(({ price }) => price);
   return {
     currency,
     perKwhMilli: findLowestMilli('ENERGY'),
@@ -123,9 +126,11 @@ export function parseTariff(
     chargingFeeDelayMin: findFeeDelayMin(payingComponents, 'TIME'),
     idleFeeDelayMin: findFeeDelayMin(payingComponents, 'PARKING_TIME'),
     includesVat: isVatInPrice || addsVat,
-    isStartingPrice: components.some(
-      ({ dimension, isConditional }) =>
-        isConditional && dimension !== 'PARKING_TIME'
-    ),
+    isStartingPrice:
+      new Set(idlePrices).size > 1 ||
+      components.some(
+        ({ dimension, isConditional }) =>
+          isConditional && dimension !== 'PARKING_TIME'
+      ),
   };
 }
