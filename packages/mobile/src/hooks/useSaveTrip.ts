@@ -82,7 +82,7 @@ export function useSaveTrip(legs: TripLegs, vehicleId: string | null) {
   };
 }
 
-/** Stores in `savedTrip` the first `legs` that follow its itinerary. */
+/** Stores in `savedTrip` the first `legs` of its itinerary and vehicle. */
 export function useSavedTripUpdate(
   savedTrip: SavedTrip | undefined,
   legs: TripLegs | undefined,
@@ -91,6 +91,7 @@ export function useSavedTripUpdate(
   const { mutate, isIdle } = useTripMutation();
   useEffect(() => {
     if (!isIdle || !savedTrip || !legs) return;
+    if (vehicleId !== savedTrip.vehicleId) return;
     if (getItineraryKey(legs) === getItineraryKey(savedTrip.legs)) {
       mutate({ id: savedTrip.id, vehicleId, legs });
     }
